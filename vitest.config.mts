@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  // The "source" condition resolves workspace packages to TypeScript, so tests need no build.
+  ssr: { resolve: { conditions: ['source', 'node'] } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['{src,packages,extension,scripts,test}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'server', include: ['server/{src,test}/**/*.test.ts'], exclude: ['**/*.live.test.ts'] },
+      },
+      { extends: true, test: { name: 'live', include: ['server/test/**/*.live.test.ts'] } },
+    ],
+  },
+});
