@@ -41,6 +41,8 @@ export interface RemoteArticle {
   isStarred: boolean;
 }
 
+export type RemoteArticleState = Pick<RemoteArticle, 'id' | 'isRead' | 'isStarred'>;
+
 export interface SessionRequest {
   tokenRef: string;
 }
@@ -59,8 +61,12 @@ export interface PullResponse {
   /** `null` where the tree matches the request's `treeDigest`, or was not read for this page. */
   tree: (RemoteTree & { digest: string }) | null;
   articles: RemoteArticle[];
+  /** State changes, without content. The device requests the ids that it does not hold from `/sync/articles`. */
+  states: RemoteArticleState[];
   /** Articles that the service reports as deleted. */
   deletedIds: string[];
+  /** The pull could not report every state change, so the next compare must set `isFullCheck`. */
+  needsFullCheck: boolean;
   /** The next page's cursor or, after the last page, the next sync's. Valid for any length of time. */
   cursor: string;
   hasMore: boolean;
