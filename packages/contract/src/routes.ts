@@ -7,6 +7,11 @@ export interface DeviceResponse {
   token: string;
 }
 
+/** `GET /health` */
+export interface HealthResponse {
+  status: 'ok';
+}
+
 /** One element of `GET /services`. */
 export interface ServiceAvailability {
   id: ServiceId;
@@ -116,11 +121,15 @@ export interface SmtpSettings {
   fromAddress: string;
 }
 
+/** Also the body of `POST /mail/forget`, which deletes the stored settings and answers 204. */
 export interface MailTestResponse {
   tokenRef: string;
 }
 
-/** `POST /mail/send`. A repeated `idempotencyKey` never sends a second message. */
+/**
+ * `POST /mail/send` answers 204. A repeated `idempotencyKey` never sends a second message: it answers 204 if
+ * the first was accepted, and `rejected` if its outcome is unknown. A key whose send surely failed is free again.
+ */
 export interface MailSendRequest {
   tokenRef: string;
   idempotencyKey: string;

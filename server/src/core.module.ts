@@ -1,0 +1,33 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import type { DataSource } from 'typeorm';
+import { CredentialStore } from './credentials/credentialStore.ts';
+import { ENTITIES } from './database/entities.ts';
+import { SERVER_OPTIONS, type ServerOptions } from './options.ts';
+import { OutboundClient } from './outbound/outboundClient.ts';
+import { OutboundGuard } from './outbound/outboundGuard.ts';
+
+/** Makes the options, the repositories, the credential store and outbound access injectable everywhere. */
+@Module({})
+export class CoreModule {
+  static register(options: ServerOptions, dataSource: DataSource): DynamicModule {
+    return {
+      module: CoreModule,
+      global: true,
+      imports: [
+        TypeOrmModule.forRootAsync({
+          useFactory: () => dataSource.options,
+          dataSourceFactory: async () => dataSource,
+        }),
+        TypeOrmModule.forFeature(ENTITIES),
+      ],
+      providers: [
+        { provide: SERVER_OPTIONS, useValue: options },
+        CredentialStore,
+        OutboundGuard,
+        OutboundClient,
+      ],
+      exports: [TypeOrmModule, SERVER_OPTIONS, CredentialStore, OutboundGuard, OutboundClient],
+    };
+  }
+}
