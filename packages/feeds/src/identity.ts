@@ -1,0 +1,133 @@
+import type { FeedItem, SourceItem } from './formats/types.ts';
+
+/** What the store holds of an item. For a pruned item, `id` alone is enough. */
+export interface StoredItem {
+  id: string;
+  link?: string | null;
+  title?: string;
+}
+
+/** An id is `base` or `base.qualifier`. The qualifier separates items that share a guid. */
+const QUALIFIER_SEPARATOR = '.';
+
+/** Fields that separate items with one guid, from the most to the least stable under edits. */
+const QUALIFYING_FIELDS: ((item: SourceItem) => string)[] = [
+  (item) => normalizeIdentifier(item.link),
+  (item) => item.title,
+  (item) => String(item.publishedAt),
+  (item) => item.contentHtml,
+];
+
+/** A 64-bit non-cryptographic hash in base 36. Stored ids depend on it, so it must never change. */
+function hashText(text: string): string {
+  let high = 0x811c9dc5;
+  let low = text.length;
+  for (let index = 0; index < text.length; index += 1) {
+    high = Math.imul(high ^ text.charCodeAt(index), 0x9e3779b1);
+    low = Math.imul(low ^ (high >>> 15), 0x85ebca6b);
+    high ^= low >>> 13;
+  }
+  return [high, low].map((half) => (half >>> 0).toString(36).padStart(7, '0')).join('');
+}
+
+/** Unlike `getUrlKey`, this keeps the fragment, which is all that separates the items of some feeds. */
+function normalizeIdentifier(identifier: string | null | undefined): string {
+  return (identifier ?? '').replace(
+    /^https?:\/\/(?:www\.)?([^/?#]*)([^?#]*)/i,
+    (_match, host: string, path: string) => `//${host.toLowerCase()}${path.replace(/\/$/, '')}`,
+  );
+}
+
+function getPrimaryKey({ guid, link, title, publishedAt, contentHtml }: SourceItem): string {
+  return (
+    normalizeIdentifier(guid || link) || (title || publishedAt ? `${title}\n${publishedAt}` : contentHtml)
+  );
+}
+
+function getBaseId({ id }: StoredItem): string {
+  return id.split(QUALIFIER_SEPARATOR, 1)[0] ?? id;
+}
+
+function qualifyId(item: StoredItem, qualifier: string): string {
+  return getBaseId(item) + QUALIFIER_SEPARATOR + hashText(`${item.id}\n${qualifier}`);
+}
+
+function groupBy<Value>(values: Value[], getKey: (value: Value) => string): Map<string, Value[]> {
+  const groups = new Map<string, Value[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
+
+function findCollisions<Item extends StoredItem>(items: Item[]): Item[][] {
+  return Array.from(groupBy(items, (item) => item.id).values()).filter((group) => group.length > 1);
+}
+
+/** Gives each item an id that is unique in the document and independent of its position. */
+export function assignItemIds(sourceItems: SourceItem[]): FeedItem[] {
+  const items = sourceItems.map((item) => ({ id: hashText(getPrimaryKey(item)), ...item }));
+  let collisions = findCollisions(items);
+  for (const getField of QUALIFYING_FIELDS) {
+    const colliding = collisions.flat();
+    for (const item of colliding) item.id = qualifyId(item, getField(item));
+    collisions = findCollisions(colliding);
+  }
+  for (const identicalItems of collisions) {
+    for (const [index, item] of identicalItems.entries()) item.id = qualifyId(item, String(index));
+  }
+  return items.map(({ guid, ...item }) => item);
+}
+
+function getLinkAndTitle({ link, title }: StoredItem): string {
+  return `${normalizeIdentifier(link)}\n${title}`;
+}
+
+/** Maps items that share one base id to the ids under which they are, or must be, stored. */
+function matchGroup(items: FeedItem[], storedItems: StoredItem[]): Map<FeedItem, string> {
+  const ids = new Map<FeedItem, string>();
+  const unmatched = new Set(storedItems);
+  const matchBy = (getKey: (item: StoredItem) => string): void => {
+    const candidates = groupBy(Array.from(unmatched), getKey);
+    for (const [key, [item, ...others]] of groupBy(
+      items.filter((item) => !ids.has(item)),
+      getKey,
+    )) {
+      const [stored, ...otherStored] = candidates.get(key) ?? [];
+      if (!key || !item || !stored || others.length > 0 || otherStored.length > 0) continue;
+      ids.set(item, stored.id);
+      unmatched.delete(stored);
+    }
+  };
+  matchBy(({ id }) => (id.includes(QUALIFIER_SEPARATOR) ? id : ''));
+  matchBy(getLinkAndTitle);
+
+  for (const item of items) {
+    // The guid is known to repeat, so the unqualified id may belong to a different stored item.
+    if (!ids.has(item) && !item.id.includes(QUALIFIER_SEPARATOR))
+      ids.set(item, qualifyId(item, getLinkAndTitle(item)));
+  }
+  return ids;
+}
+
+/**
+ * Returns `items` with the ids under which the feed's `storedItems` hold them. An id from `parseFeed`
+ * changes when another item with the same guid enters or leaves the document; this undoes that change.
+ */
+export function matchStoredItems(items: FeedItem[], storedItems: StoredItem[]): FeedItem[] {
+  const repeatedBaseIds = new Set(
+    [...items, ...storedItems].filter(({ id }) => id.includes(QUALIFIER_SEPARATOR)).map(getBaseId),
+  );
+  if (repeatedBaseIds.size === 0) return items;
+  const itemGroups = groupBy(items, getBaseId);
+  const storedGroups = groupBy(storedItems, getBaseId);
+  const ids = new Map(
+    Array.from(repeatedBaseIds).flatMap((baseId) =>
+      Array.from(matchGroup(itemGroups.get(baseId) ?? [], storedGroups.get(baseId) ?? [])),
+    ),
+  );
+  return items.map((item) => ({ ...item, id: ids.get(item) ?? item.id }));
+}
