@@ -69,10 +69,16 @@ class FeedSearch {
     ]);
   }
 
-  async searchHomePage(pageUrl: string): Promise<DiscoveredFeed[]> {
-    const homeUrl = new URL('/', pageUrl).href;
-    const home = homeUrl === pageUrl ? null : await this.fetchCandidate(homeUrl);
-    return home ? this.searchPage(home) : [];
+  /** Searches the first path segment, where a blog on a larger site has its home page, and then the root. */
+  searchHomePages(pageUrl: string): Promise<DiscoveredFeed[]> {
+    const { origin, pathname } = new URL(pageUrl);
+    const homePaths = [/^\/[^/]+\//.exec(pathname)?.[0] ?? '/', '/'];
+    return findFirst(
+      homePaths.map((path) => async () => {
+        const home = origin + path === pageUrl ? null : await this.fetchCandidate(origin + path);
+        return home ? this.searchPage(home) : [];
+      }),
+    );
   }
 
   /** Returns one feed at most, because well-known paths are usually aliases of each other. */
@@ -138,7 +144,7 @@ export async function discoverFeeds(typed: string, fetchDocument: FetchDocument)
   const feeds = await findFirst([
     () => search.searchKnownSites(url),
     () => search.searchPage(page),
-    () => search.searchHomePage(page.url),
+    () => search.searchHomePages(page.url),
     () => search.searchPaths(SECTION_PATHS, page.url),
     () => search.searchPaths(ROOT_PATHS, page.url),
   ]);

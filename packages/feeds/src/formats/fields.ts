@@ -61,12 +61,16 @@ export function readDate(item: XmlElement): number | null {
   return readFirst(item, DATE_NAMES, (element) => parseDate(getText(element)));
 }
 
+function getRelation(link: XmlElement): string {
+  return getAttribute(link, 'rel').toLowerCase() || 'alternate';
+}
+
 /** Returns the URL of the first Atom-style link with the relation `rel`, preferring an HTML target. */
 export function readRelatedLink(parent: XmlElement, rel: string, baseUrl: string): string | null {
   let fallbackUrl: string | null = null;
   for (const link of parent.children) {
     if (link.name !== 'link' && link.name !== 'atom:link') continue;
-    if ((getAttribute(link, 'rel').toLowerCase() || 'alternate') !== rel) continue;
+    if (getRelation(link) !== rel) continue;
     const url = resolveHttpUrl(getAttribute(link, 'href'), getBaseUrl(link, baseUrl));
     if (url && (getAttribute(link, 'type') || 'html').includes('html')) return url;
     fallbackUrl ??= url;
@@ -78,7 +82,7 @@ export function readRelatedLink(parent: XmlElement, rel: string, baseUrl: string
 export function readPageLink(parent: XmlElement, baseUrl: string): string | null {
   return (
     readFirst(parent, ['link'], (link) =>
-      link.attributes.href || link.children.length > 0
+      link.attributes.href || link.children.length > 0 || getRelation(link) !== 'alternate'
         ? null
         : resolveHttpUrl(getText(link), getBaseUrl(link, baseUrl)),
     ) ?? readRelatedLink(parent, 'alternate', baseUrl)

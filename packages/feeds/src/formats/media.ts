@@ -13,17 +13,17 @@ const IMAGE_NAMES = ['media:thumbnail', 'itunes:image', 'image'];
 
 function readAttachments(elements: XmlElement[], baseUrl: string): Attachment[] {
   return elements.flatMap((element) => {
-    const url = resolveHttpUrl(readUrlAttribute(element), baseUrl);
+    const url = readMediaUrl(element, baseUrl);
     return url
       ? [createAttachment(url, getAttribute(element, 'medium') || getAttribute(element, 'type'))]
       : [];
   });
 }
 
-function readUrlAttribute(element: XmlElement): string {
-  return (
-    getAttribute(element, 'url') || getAttribute(element, 'href') || getAttribute(element, 'rdf:resource')
-  );
+function readMediaUrl(element: XmlElement, baseUrl: string): string | null {
+  const attribute =
+    getAttribute(element, 'url') || getAttribute(element, 'href') || getAttribute(element, 'rdf:resource');
+  return resolveHttpUrl(attribute, baseUrl) ?? resolveHttpUrl(getText(element));
 }
 
 function isEnclosure({ name, attributes }: XmlElement): boolean {
@@ -43,12 +43,8 @@ export function readMedia(item: XmlElement, baseUrl: string): ItemMedia {
   let imageUrl: string | null = null;
   let description = '';
   for (const container of [...groups, ...contentElements]) {
-    imageUrl ??= readFirst(
-      container,
-      IMAGE_NAMES,
-      (image) =>
-        resolveHttpUrl(readUrlAttribute(image), baseUrl) ??
-        resolveHttpUrl(getText(findChild(image, 'url') ?? image)),
+    imageUrl ??= readFirst(container, IMAGE_NAMES, (image) =>
+      readMediaUrl(findChild(image, 'url') ?? image, baseUrl),
     );
     description ||= getText(findChild(container, 'media:description'));
   }

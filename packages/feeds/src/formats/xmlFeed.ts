@@ -21,15 +21,20 @@ const BODY_NAMES = [
   ...['description', 'summary', 'atom:summary', 'dc:description', 'itunes:summary', 'itunes:subtitle'],
 ];
 
-function readPermalink(guid: XmlElement): string | null {
-  return getAttribute(guid, 'ispermalink').toLowerCase() === 'false' ? null : resolveHttpUrl(getText(guid));
+function readPermalink(guid: XmlElement, baseUrl: string): string | null {
+  if (getAttribute(guid, 'ispermalink').toLowerCase() === 'false') return null;
+  const text = getText(guid);
+  // Any opaque guid would resolve as a relative URL, so only a path from the root counts as one.
+  return resolveHttpUrl(text, text.startsWith('/') ? baseUrl : null);
 }
 
 function readItem(item: XmlElement, feed: FeedContext): SourceItem {
   const baseUrl = getBaseUrl(item, feed.baseUrl);
   const resourceUri = getAttribute(item, 'rdf:about');
   const link =
-    readPageLink(item, baseUrl) ?? readFirst(item, GUID_NAMES, readPermalink) ?? resolveHttpUrl(resourceUri);
+    readPageLink(item, baseUrl) ??
+    readFirst(item, GUID_NAMES, (guid) => readPermalink(guid, baseUrl)) ??
+    resolveHttpUrl(resourceUri);
   const { attachments, imageUrl, description } = readMedia(item, baseUrl);
   const body = readFirst(item, BODY_NAMES, (element) => {
     const html = readBody(element);

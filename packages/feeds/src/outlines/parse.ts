@@ -6,6 +6,7 @@ import { hasExplicitScheme, normalizeInputUrl, resolveHttpUrl } from '../urls.ts
 import { getAttribute } from '../xml/content.ts';
 import { findDescendant, parseXml, type XmlElement } from '../xml/document.ts';
 import { repairXml } from '../xml/repair.ts';
+import { repairAttributeQuotes } from './repair.ts';
 import type { OpmlDocument, OpmlFolder } from './types.ts';
 
 function readMustRead(outline: XmlElement): boolean | null {
@@ -37,7 +38,7 @@ function toFeedUrl(address: string): string | null {
 /** Parses a subscription list. Throws a `FeedError`: `not_opml`, `too_large` or `too_deep`. */
 export function parseOpml(bytes: Uint8Array): OpmlDocument {
   assertDocumentSize(bytes);
-  const xml = parseXml(repairXml(decodeFeedText(bytes, null)));
+  const xml = parseXml(repairAttributeQuotes(repairXml(decodeFeedText(bytes, null))));
   if (!findDescendant(xml, ['opml', 'outline'])) {
     throw new FeedError('not_opml', 'The document is not OPML: it has no <opml> or <outline> element.');
   }
