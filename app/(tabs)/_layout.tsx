@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from '@/components/navigation/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} hasAccount={false} mustReadCount={0} issueCount={0} />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { applyWindowTheme } from '@/services/windowTheme';
+import { useTheme } from '@/theme';
+
+/** For a route whose body is a `RouteSheet`. */
+const SHEET_ROUTE_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function RootStack(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  const navigationTheme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, card: colors.surface } };
+  }, [colors, isDark]);
+
+  useEffect(() => applyWindowTheme({ colors, isDark }), [colors, isDark]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="subscribe" options={SHEET_ROUTE_OPTIONS} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,3 @@
+// One namespace per area, in alphabetical order.
+export { default as common } from './common.json';
+export { default as navigation } from './navigation.json';
