@@ -8,6 +8,7 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    execArgv: ['--import', new URL('./server/test/support/registerWorkerLoader.mjs', import.meta.url).href],
     projects: [
       {
         extends: true,

@@ -4,15 +4,19 @@ import type { DataSource } from 'typeorm';
 import { CoreModule } from './core.module.ts';
 import { DeviceGuard } from './devices/device.guard.ts';
 import { DevicesModule } from './devices/devices.module.ts';
+import { ExtractModule } from './extract/extract.module.ts';
+import { FeedsModule } from './feeds/feeds.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { ValidationPipe } from './http/validation.pipe.ts';
+import { MailModule } from './mail/mail.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import type { ServerOptions } from './options.ts';
 import { RateLimitGuard } from './rateLimit/rateLimit.guard.ts';
 import { RateLimiter } from './rateLimit/rateLimiter.ts';
 
 @Module({
-  imports: [DevicesModule],
+  imports: [DevicesModule, FeedsModule, ExtractModule, MediaModule, MailModule],
   controllers: [HealthController],
   providers: [
     RateLimiter,

@@ -4,8 +4,11 @@ import type { DataSource } from 'typeorm';
 import { CredentialStore } from './credentials/credentialStore.ts';
 import { ENTITIES } from './database/entities.ts';
 import { SERVER_OPTIONS, type ServerOptions } from './options.ts';
+import { ContentFetcher } from './outbound/contentFetcher.ts';
 import { OutboundClient } from './outbound/outboundClient.ts';
 import { OutboundGuard } from './outbound/outboundGuard.ts';
+
+const SHARED_PROVIDERS = [CredentialStore, OutboundGuard, OutboundClient, ContentFetcher];
 
 /** Makes the options, the repositories, the credential store and outbound access injectable everywhere. */
 @Module({})
@@ -21,13 +24,8 @@ export class CoreModule {
         }),
         TypeOrmModule.forFeature(ENTITIES),
       ],
-      providers: [
-        { provide: SERVER_OPTIONS, useValue: options },
-        CredentialStore,
-        OutboundGuard,
-        OutboundClient,
-      ],
-      exports: [TypeOrmModule, SERVER_OPTIONS, CredentialStore, OutboundGuard, OutboundClient],
+      providers: [{ provide: SERVER_OPTIONS, useValue: options }, ...SHARED_PROVIDERS],
+      exports: [TypeOrmModule, SERVER_OPTIONS, ...SHARED_PROVIDERS],
     };
   }
 }

@@ -1,23 +1,40 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from './support/testServer.ts';
+import { expect, test } from 'vitest';
+import { createDeviceClient } from '../../dev/server/deviceClient.ts';
+import { shareTestServer, startServerForTest } from './support/testServer.ts';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const shared = shareTestServer();
 
-test('each device gets its own token', async () => {
-  const [first, second] = await Promise.all([server.registerDevice(), server.registerDevice()]);
-  expect(first.token).toMatch(/^[\w-]{43}$/);
-  expect(second.token).not.toBe(first.token);
+test('each device gets its own 256-bit token', async () => {
+  const { token } = await shared.server.registerDevice();
+  expect(token).toMatch(/^[\w-]{43}$/);
+  expect(token).not.toBe(shared.device.token);
 });
 
 test('the database does not hold the token', async () => {
-  const { token } = await server.registerDevice();
-  expect(JSON.stringify(await server.query('SELECT * FROM devices'))).not.toContain(token);
+  const rows = await shared.server.query('SELECT * FROM devices');
+  expect(rows).not.toEqual([]);
+  expect(JSON.stringify(rows)).not.toContain(shared.device.token);
 });
 
-test('the health check needs no token', async () => {
-  expect(await (await fetch(`${server.url}/health`)).json()).toEqual({ status: 'ok' });
+test('a token works on another instance', async () => {
+  const { server } = await startServerForTest({ databaseUrl: shared.server.databaseUrl });
+  const reply = await createDeviceClient(server.url, shared.device.token).post('/media', { urls: [] });
+  expect(reply.status).toBe(200);
+});
+
+test('an unknown token is refused', async () => {
+  const reply = await createDeviceClient(shared.server.url, 'unknown').post('/media', { urls: [] });
+  expect(reply).toMatchObject({ status: 401, body: { code: 'device_unknown' } });
+});
+
+test('only three routes answer without a token', async () => {
+  const { paths } = (await shared.device.get('/docs-json')).body;
+  const publicRoutes = [];
+  for (const path of Object.keys(paths)) {
+    for (const method of Object.keys(paths[path])) {
+      const { status } = await fetch(shared.server.url + path, { method });
+      if (status !== 401) publicRoutes.push(`${method} ${path}`);
+    }
+  }
+  expect(publicRoutes.sort()).toEqual(['get /health', 'get /media/{id}', 'post /devices']);
 });

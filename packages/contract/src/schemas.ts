@@ -15,6 +15,7 @@ import type {
 import type { SessionRequest } from './sync.ts';
 
 export const MAX_URL_LENGTH = 4096;
+export const MAX_HEADER_VALUE_LENGTH = 1024;
 /** The maximum number of URLs in one `POST /media` request. */
 export const MAX_MEDIA_URLS = 200;
 
@@ -28,7 +29,7 @@ const httpUrl = string()
   .max(MAX_URL_LENGTH)
   .matches(/^https?:\/\/[^\s/?#]/i, 'must be an http or https URL');
 const headerValue = string()
-  .max(1024)
+  .max(MAX_HEADER_VALUE_LENGTH)
   .matches(HEADER_VALUE, 'must be a valid header value')
   .nullable()
   .default(null);
@@ -36,7 +37,10 @@ const emailAddress = string().trim().required().max(254).email();
 
 // Requests
 
-export const urlQuerySchema = object({ url: httpUrl });
+/** `url` is an address as typed, with or without a scheme. */
+export const discoverQuerySchema = object({ url: string().trim().required().max(MAX_URL_LENGTH) });
+
+export const extractQuerySchema = object({ url: httpUrl });
 
 export const tokenRefSchema: ObjectSchema<SessionRequest> = object({
   tokenRef: string().required().max(200),

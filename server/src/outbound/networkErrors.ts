@@ -14,11 +14,10 @@ const CERTIFICATE_FAULTS: Record<string, string> = {
 };
 
 /** Maps a socket, DNS, TLS or HTTP failure to its error code. The original message, which names the address, is dropped. */
-export function toNetworkError(error: unknown): ApiError {
+export function toNetworkError(error: unknown, code = getErrorCode(error) ?? 'unknown cause'): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof Error && error.cause instanceof ApiError) return error.cause;
 
-  const code = getErrorCode(error) ?? 'unknown cause';
   if (code in CERTIFICATE_FAULTS || code.includes('CERT')) {
     const fault = CERTIFICATE_FAULTS[code] ?? `is not trusted (${code})`;
     return new ApiError('certificate_untrusted', `The server's certificate ${fault}.`);

@@ -1,5 +1,6 @@
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { createScratchDatabase, queryDatabase } from '../../../dev/server/database.ts';
-import { registerDevice } from '../../../dev/server/deviceClient.ts';
+import { registerDevice, type DeviceClient } from '../../../dev/server/deviceClient.ts';
 import { startServer, type ServerOptions } from '../../src/index.ts';
 
 export const TEST_SECRET = 'kP3vX8qLw1Zr6TnYb0HsJd5FgA9mCe2U';
@@ -17,6 +18,9 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
     port: 0,
     outboundPolicy: () => ({ service: LOOPBACK, content: LOOPBACK }),
     rateLimits: { signIn: 100_000 },
+    extractTimeoutMs: 50_000,
+    // Nest warns about every second data source in one process.
+    logLevels: ['error'],
     ...options,
     databaseUrl,
   });
@@ -30,4 +34,22 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
       await database?.drop();
     },
   };
+}
+
+/** Starts a backend with one registered device, for the current test only. */
+export async function startServerForTest(options: Partial<ServerOptions> = {}) {
+  const server = await startTestServer(options);
+  onTestFinished(server.close);
+  return { server, device: await server.registerDevice() };
+}
+
+/** Starts a backend with one registered device, shared by the tests of the current file. */
+export function shareTestServer(options: Partial<ServerOptions> = {}) {
+  const shared = {} as { server: TestServer; device: DeviceClient };
+  beforeAll(async () => {
+    shared.server = await startTestServer(options);
+    shared.device = await shared.server.registerDevice();
+  });
+  afterAll(() => shared.server.close());
+  return shared;
 }

@@ -1,0 +1,35 @@
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { ApiError } from '../http/apiError.ts';
+
+const MAX_EDGE_PIXELS = 640;
+const MAX_INPUT_MEGAPIXELS = 40;
+const TIMEOUT_SECONDS = 5;
+
+// Only the raster formats of the web are decoded; SVG can reference other resources and render without bound.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}`),
+});
+sharp.cache(false);
+
+/** sharp shares libuv's four threads with DNS lookups and compression. */
+const limitEncoding = pLimit(2);
+
+/** Returns a WebP without metadata. */
+export async function encodeThumbnail(source: Uint8Array): Promise<Buffer> {
+  try {
+    return await limitEncoding(() =>
+      sharp(source, { limitInputPixels: MAX_INPUT_MEGAPIXELS * 1e6, autoOrient: true, failOn: 'error' })
+        .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+        .webp({ quality: 72, effort: 2 })
+        .timeout({ seconds: TIMEOUT_SECONDS })
+        .toBuffer(),
+    );
+  } catch {
+    throw new ApiError(
+      'unexpected_response',
+      `The response is not a JPEG, PNG, WebP, GIF or AVIF image of up to ${MAX_INPUT_MEGAPIXELS} megapixels.`,
+    );
+  }
+}
