@@ -1,0 +1,72 @@
+import type { Expression, SqlBool } from 'kysely';
+
+import type { ArticleFilter, Scope, SmartView } from '@/domain/scope';
+
+import { sql } from './kysely';
+import type { Database, Json } from './schema';
+import { buildContentCondition, buildNotReturnedCondition, buildScopeCondition } from './scopes';
+import { selectSourceFeedIds } from './sourceFeeds';
+import { parseJson, toSqlList } from './sqlHelpers';
+
+const SMART_VIEWS: readonly SmartView[] = ['all', 'mustRead', 'highFrequency', 'lowFrequency'];
+
+const FILTER_CONDITIONS: Record<ArticleFilter, Expression<SqlBool>> = {
+  all: sql`true`,
+  unread: sql`isRead = 0`,
+  starred: sql`isStarred = 1`,
+};
+
+export interface UnreadCounts {
+  /** A feed with no unread article is absent. */
+  byFeedId: Record<number, number>;
+  bySmartView: Record<SmartView, number>;
+}
+
+export async function countArticlesWhere(db: Database, condition: Expression<SqlBool>): Promise<number> {
+  const { articleCount } = await db
+    .selectFrom('articles')
+    .select((eb) => eb.fn.countAll<number>().as('articleCount'))
+    .where(condition)
+    .executeTakeFirstOrThrow();
+  return articleCount;
+}
+
+/** Counts come from the index that lists read, never from a stored total, so the two cannot disagree. */
+export async function getUnreadCounts(db: Database): Promise<UnreadCounts> {
+  const smartViewTotals = SMART_VIEWS.map(
+    (kind) => sql`${kind}, (
+      select coalesce(sum(unreadCount), 0) from counts where feedId in ${selectSourceFeedIds({ kind }, 'unread')}
+    )`,
+  );
+  const { counts } = await db
+    .selectNoFrom(
+      sql<Json<UnreadCounts>>`(
+        with counts as materialized (
+          select feedId, count(*) as unreadCount from articles where isRead = 0 group by feedId
+        )
+        select json_object(
+          'byFeedId', (select json_group_object(feedId, unreadCount) from counts),
+          'bySmartView', json_object(${sql.join(smartViewTotals)})
+        )
+      )`.as('counts'),
+    )
+    .executeTakeFirstOrThrow();
+  return parseJson(counts);
+}
+
+/** Counts the scope's articles that pass its filter now. */
+export function countScopeArticles(db: Database, scope: Scope): Promise<number> {
+  const wasListed = scope.filter === 'unread' ? buildNotReturnedCondition(scope) : sql`true`;
+  return countArticlesWhere(
+    db,
+    sql`${FILTER_CONDITIONS[scope.filter]} and ${buildScopeCondition(scope)} and ${wasListed}`,
+  );
+}
+
+/** Counts the articles that reopening the scope would add. */
+export function countNewArticles(db: Database, scope: Scope): Promise<number> {
+  const isInSource = buildContentCondition(scope, selectSourceFeedIds(scope.source, scope.filter));
+  const hasReturned = scope.filter === 'unread' ? sql`not ${buildNotReturnedCondition(scope)}` : sql`false`;
+  const isNew = sql`(+id > ${scope.maxArticleId} or ${hasReturned} or +feedId not in ${toSqlList(scope.feedIds)})`;
+  return countArticlesWhere(db, sql`${FILTER_CONDITIONS[scope.filter]} and ${isInSource} and ${isNew}`);
+}

@@ -1,0 +1,17 @@
+export type SqlValue = string | number | null;
+
+export interface SqlResult {
+  rows: Record<string, unknown>[];
+  /** The number of rows that an insert, update or delete changed. */
+  changeCount: number;
+}
+
+/** One SQLite connection. */
+export interface SqlDriver {
+  query(sql: string, parameters: readonly SqlValue[]): Promise<SqlResult>;
+}
+
+export interface DriverOptions {
+  /** Called when opening has to wait, because another browser tab holds the database. */
+  onBlocked: () => void;
+}

@@ -1,0 +1,86 @@
+// The browser's database worker. `scripts/preparePublic.ts` bundles it to `public/sqlite/worker.js`.
+import initializeSqlite, { type Database as WasmDatabase } from '@sqlite.org/sqlite-wasm';
+
+import { runWasmQuery } from './wasmQuery';
+import type { QueryMessage, WorkerMessage } from './workerMessages';
+
+/** TypeScript's DOM library omits this method, which exists only in workers. */
+type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<{ close(): void }> };
+
+const LOCK_NAME = 'riffle-database';
+/** A reload releases the previous page's lock well within this time. */
+const BLOCKED_NOTICE_DELAY_MS = 1000;
+const POOL_DIRECTORY = 'riffle-database';
+const FILE_PROBE_ATTEMPTS = 100;
+const FILE_PROBE_DELAY_MS = 50;
+
+function sendMessage(message: WorkerMessage): void {
+  self.postMessage(message);
+}
+
+/** The storage backend allows one connection, so the lock is held until the worker ends. */
+async function acquireDatabaseLock(): Promise<void> {
+  const noticeTimer = setTimeout(() => sendMessage({ type: 'blocked' }), BLOCKED_NOTICE_DELAY_MS);
+  await new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request(LOCK_NAME, () => {
+        resolve();
+        return new Promise<never>(() => {});
+      })
+      .catch(reject);
+  });
+  clearTimeout(noticeTimer);
+}
+
+/** Rejects if another worker holds any file under `directory`. */
+async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
+  const probes: Promise<void>[] = [];
+  for await (const entry of directory.values()) {
+    if (entry instanceof FileSystemDirectoryHandle) probes.push(probeFiles(entry));
+    else probes.push((entry as WorkerFileHandle).createSyncAccessHandle().then((handle) => handle.close()));
+  }
+  await Promise.all(probes);
+}
+
+/**
+ * A closing page can release its lock before its files, and SQLite deletes the pool's directory when it
+ * fails to open one of them. So the pool is installed only once every file is free.
+ */
+async function waitForPoolFiles(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const directory = await root.getDirectoryHandle(POOL_DIRECTORY, { create: true });
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await probeFiles(directory);
+    } catch (error) {
+      if (attempt === FILE_PROBE_ATTEMPTS) throw error;
+      await new Promise((resolve) => setTimeout(resolve, FILE_PROBE_DELAY_MS));
+    }
+  }
+}
+
+async function openWasmDatabase(): Promise<WasmDatabase> {
+  if (!isSecureContext) throw new Error('Browser storage needs an https:// or localhost address.');
+  const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock().then(waitForPoolFiles)]);
+  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY });
+  const database = new pool.OpfsSAHPoolDb('/riffle.db');
+  // This build has no shared memory, so write-ahead logging needs exclusive locking.
+  database.exec('pragma locking_mode = exclusive');
+  return database;
+}
+
+function answerQuery(database: WasmDatabase, { sql, parameters }: QueryMessage): void {
+  try {
+    sendMessage({ type: 'result', result: runWasmQuery(database, sql, parameters) });
+  } catch (error) {
+    sendMessage({ type: 'error', message: String(error) });
+  }
+}
+
+openWasmDatabase().then(
+  (database) => {
+    self.onmessage = (event: MessageEvent<QueryMessage>) => answerQuery(database, event.data);
+    sendMessage({ type: 'opened' });
+  },
+  (error: unknown) => sendMessage({ type: 'error', message: String(error) }),
+);

@@ -1,0 +1,25 @@
+import type { SqlDriver } from '../driver';
+import { INITIAL_SCHEMA } from './001-initial';
+
+/** `pragma user_version` holds how many of these have run. A released migration never changes. */
+const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
+
+export async function migrateDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<void> {
+  const { rows } = await driver.query('pragma user_version', []);
+  const version = Number(rows[0]?.user_version);
+  if (version > migrations.length) {
+    throw new Error(`Database version ${version} is newer than this build's version ${migrations.length}.`);
+  }
+  for (const [index, statements] of migrations.entries()) {
+    if (index < version) continue;
+    await driver.query('begin', []);
+    try {
+      for (const statement of statements) await driver.query(statement, []);
+      await driver.query(`pragma user_version = ${index + 1}`, []);
+      await driver.query('commit', []);
+    } catch (error) {
+      await driver.query('rollback', []);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { HOT_LINK_WINDOW_MS } from '@/domain/hotLinks';
+import { DAY_MS } from '@/domain/time';
+
+import { deleteArticles } from './articleStorage';
+import { sql } from './kysely';
+import { deleteExpiredReceipts } from './resetReceipts';
+import type { Database } from './schema';
+import { runInTransaction, toSqlList } from './sqlHelpers';
+
+const PRUNE_BATCH_SIZE = 200;
+
+/** Returns the last id deleted, or `undefined` when nothing after `afterId` is due. */
+function pruneBatch(db: Database, arrivedBefore: number, afterId: number): Promise<number | undefined> {
+  return runInTransaction(db, async (tx) => {
+    const rows = await tx
+      .selectFrom('articles')
+      .select('id')
+      .where('id', '>', afterId)
+      .where('arrivedAt', '<', arrivedBefore)
+      .where((eb) => eb.and({ isRead: 1, isStarred: 0, readChangeId: null, starChangeId: null }))
+      .orderBy('id')
+      .limit(PRUNE_BATCH_SIZE)
+      .execute();
+    const articleIds = rows.map((row) => row.id);
+    // A service remembers that an article was read. For a Local account, this table does.
+    await sql`
+      insert or ignore into prunedArticles (feedId, remoteId)
+      select feedId, remoteId from articles join articleDetails on articleId = id
+      where id in ${toSqlList(articleIds)} and accountId in (select id from accounts where service = 'local')
+    `.execute(tx);
+    await deleteArticles(tx, articleIds);
+    return articleIds.at(-1);
+  });
+}
+
+/** Deletes read articles `retentionDays` after their arrival (`null`: never). Starred and queued ones stay. */
+export async function pruneLibrary(db: Database, retentionDays: number | null, now: number): Promise<void> {
+  await deleteExpiredReceipts(db, now);
+  await sql`
+    delete from articleLinks
+    where (select publishedAt from articles where id = articleId) < ${now - 2 * HOT_LINK_WINDOW_MS}
+  `.execute(db);
+  if (retentionDays === null) return;
+  let lastDeletedId: number | undefined = 0;
+  while (lastDeletedId !== undefined)
+    lastDeletedId = await pruneBatch(db, now - retentionDays * DAY_MS, lastDeletedId);
+}
