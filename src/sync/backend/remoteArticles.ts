@@ -1,0 +1,79 @@
+import { MAX_ARTICLE_IDS, type RemoteArticle, type RemoteArticleState } from '@riffle/contract';
+
+import { findHeldArticles } from '@/db/articleStorage';
+import { confirmMarks } from '@/db/confirmedMarks';
+import { findFeedsByRemoteId, insertHiddenFeed } from '@/db/feeds';
+import { runInTransaction, toFlag } from '@/db/sqlHelpers';
+import { MARKS } from '@/domain/changes';
+import { splitIntoChunks } from '@/domain/collections';
+import { getHost } from '@/domain/urls';
+
+import type { BackendRun } from '../environment';
+import { storeArticles, type IncomingArticle } from '../storeArticles';
+
+/** Confirms the state of held articles, and returns the remote ids that the device does not hold. */
+export async function storeRemoteStates(
+  run: BackendRun,
+  states: readonly RemoteArticleState[],
+): Promise<string[]> {
+  if (states.length === 0) return [];
+  const remoteIds = states.map((state) => state.id);
+  return runInTransaction(run.db, async (tx) => {
+    const heldArticles = await findHeldArticles(tx, run.account.id, remoteIds);
+    for (const { field, value } of Object.values(MARKS)) {
+      const changedIds = states.flatMap((state) => {
+        const held = heldArticles.get(state.id);
+        const reportedValue = field === 'read' ? state.isRead : state.isStarred;
+        return held && reportedValue === value && held[field] !== toFlag(value) ? held.id : [];
+      });
+      await confirmMarks(tx, field, value, changedIds);
+    }
+    return remoteIds.filter((remoteId) => !heldArticles.has(remoteId));
+  });
+}
+
+export async function storeRemoteArticles(
+  run: BackendRun,
+  articles: readonly RemoteArticle[],
+): Promise<void> {
+  if (articles.length === 0) return;
+  const accountId = run.account.id;
+  const feeds = await findFeedsByRemoteId(
+    run.db,
+    accountId,
+    articles.map((article) => article.feedId),
+  );
+  const incoming: IncomingArticle[] = [];
+  for (const article of articles) {
+    let feed = feeds.get(article.feedId);
+    if (!feed) {
+      // The article is starred and has outlived its feed, or the next tree will name the feed.
+      const title = getHost(article.url ?? '');
+      const id = await insertHiddenFeed(run.db, {
+        accountId,
+        remoteId: article.feedId,
+        title,
+        feedUrl: '',
+        siteUrl: null,
+      });
+      feed = { id, siteUrl: null };
+      feeds.set(article.feedId, feed);
+    }
+    incoming.push({
+      ...article,
+      feedId: feed.id,
+      siteUrl: feed.siteUrl,
+      baseUrl: article.url ?? feed.siteUrl,
+    });
+  }
+  await storeRemoteStates(run, articles);
+  await storeArticles(run.db, accountId, incoming, run.getTime());
+  run.notifyChange(['articles']);
+}
+
+export async function fetchMissingArticles(run: BackendRun, remoteIds: readonly string[]): Promise<void> {
+  for (const ids of splitIntoChunks([...new Set(remoteIds)], MAX_ARTICLE_IDS)) {
+    const { articles } = await run.api.fetchArticles({ tokenRef: run.tokenRef, ids });
+    await storeRemoteArticles(run, articles);
+  }
+}

@@ -1,0 +1,75 @@
+import { parseFeed } from '@riffle/feeds/feed';
+import { getUrlKey } from '@riffle/feeds/urls';
+
+import type { FeedResponse } from '@/api/backendApi';
+import { updateFeeds } from '@/db/feeds';
+import { isFeedSubscribed, type LocalFeed } from '@/db/localFeeds';
+import { parseJson, toJson } from '@/db/sqlHelpers';
+import { createStatusFailure, FailureError } from '@/domain/failures';
+import { SECOND_MS } from '@/domain/time';
+
+import type { SyncRun } from '../environment';
+import { storeFeedItems } from './storeFeedItems';
+
+const DEFAULT_RETRY_AFTER_SECONDS = 5 * 60;
+const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
+
+export interface ChangedFeed extends FeedResponse {
+  bodyHash: string;
+}
+
+function getRetryAfterSeconds({ status, retryAfter }: FeedResponse, now: number): number | undefined {
+  if (retryAfter === null) return status === 429 ? DEFAULT_RETRY_AFTER_SECONDS : undefined;
+  // An HTTP date has the format of `toUTCString`, which every engine must parse.
+  const seconds = /^\d+$/.test(retryAfter) ? Number(retryAfter) : (Date.parse(retryAfter) - now) / SECOND_MS;
+  return Number.isNaN(seconds)
+    ? DEFAULT_RETRY_AFTER_SECONDS
+    : Math.min(Math.ceil(seconds), MAX_RETRY_AFTER_SECONDS);
+}
+
+/** Fetches a feed conditionally. Returns `null` if the server reports it unchanged. */
+export async function fetchFeedIfChanged(run: SyncRun, feed: LocalFeed): Promise<ChangedFeed | null> {
+  const response = await run.fetchFeed({
+    url: feed.feedUrl,
+    etag: feed.etag,
+    lastModified: feed.lastModified,
+  });
+  if (response.status === 304) return null;
+  if (response.status !== 200) {
+    throw new FailureError({
+      ...createStatusFailure(response.status),
+      retryAfterSeconds: getRetryAfterSeconds(response, run.getTime()),
+    });
+  }
+  return { ...response, bodyHash: await run.hashBytes(response.bytes) };
+}
+
+/** Parses and stores a fetched feed. Its validators are written last, so an interrupted store is repeated. */
+export async function storeFetchedFeed(run: SyncRun, feed: LocalFeed, response: ChangedFeed): Promise<void> {
+  if (!(await isFeedSubscribed(run.db, feed.id))) return;
+  const { etag, lastModified, bodyHash, finalUrl } = response;
+  let isSameFeed = bodyHash === feed.bodyHash;
+  let metadata = {};
+  if (bodyHash !== feed.bodyHash) {
+    const document = parseFeed(response.bytes, { url: finalUrl, contentType: response.contentType });
+    isSameFeed = (await storeFeedItems(run, feed.id, document)).hasKnownItems;
+    const confirmed = parseJson(feed.confirmed);
+    metadata = {
+      siteUrl: document.siteUrl,
+      confirmed: toJson({ ...confirmed, title: document.title || confirmed.title }),
+    };
+    run.notifyChange(['articles']);
+  }
+  // A captive portal redirects permanently too, so the target must prove to be this feed.
+  const feedUrl = response.isPermanentRedirect && isSameFeed ? finalUrl : feed.feedUrl;
+  await updateFeeds(run.db, [feed.id], {
+    ...metadata,
+    feedUrl,
+    urlKey: getUrlKey(feedUrl),
+    etag,
+    lastModified,
+    bodyHash,
+    lastSuccessAt: run.getTime(),
+    lastFailure: null,
+  });
+}

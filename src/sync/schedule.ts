@@ -1,0 +1,34 @@
+import { getAccount } from '@/db/accounts';
+import { listChanges } from '@/db/pendingChanges';
+import { findSendable } from '@/domain/queueRules';
+
+import type { SyncEnvironment, SyncRequest, SyncRun } from './environment';
+
+const PULL_MODES: readonly SyncRequest['pull'][] = ['none', 'ifDue', 'always'];
+
+export function mergeRequests(first: SyncRequest, second: SyncRequest): SyncRequest {
+  return {
+    pull: PULL_MODES.indexOf(first.pull) > PULL_MODES.indexOf(second.pull) ? first.pull : second.pull,
+    skipsBackoff: first.skipsBackoff || second.skipsBackoff,
+  };
+}
+
+export function isPullDue({ request, account, getTime }: SyncRun, minIntervalMs: number): boolean {
+  if (request.pull !== 'ifDue') return request.pull === 'always';
+  if (account.lastSyncAt === null || account.lastFailure !== null) return true;
+  // The absolute value keeps a clock that was set back from postponing the pull.
+  return Math.abs(getTime() - account.lastSyncAt) >= minIntervalMs;
+}
+
+/** Returns when and how the account is to run again by itself, or `null` if only an outside event can help. */
+export async function planRetry(
+  { db, isOnline }: SyncEnvironment,
+  accountId: number,
+): Promise<{ retryAt: number; request: SyncRequest } | null> {
+  const account = await getAccount(db, accountId);
+  if (!account || account.status === 'authFailed' || !isOnline()) return null;
+  const [head] = findSendable(await listChanges(db, { accountId }));
+  const retryAt = account.pausedUntil ?? head?.nextAttemptAt ?? null;
+  if (retryAt === null) return null;
+  return { retryAt, request: { pull: account.lastFailure ? 'ifDue' : 'none', skipsBackoff: true } };
+}
