@@ -1,21 +1,30 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { toFailure } from '@/domain/failures';
 import '@/locales';
 import { setAppOptions, type AppOptions } from '@/services/appOptions';
 import { watchEntitlement } from '@/services/entitlement';
-import { waitForHydration } from '@/stores/hydration';
 import { watchSystemAccessibility } from '@/stores/systemAccessibilityStore';
 import { App } from './App';
+import { getRuntime } from './runtime';
+import { useStartupStore } from './startupStore';
+import { watchSyncTriggers } from './syncTriggers';
 
-/** Resolves when the routes can render. It runs while fonts load. */
+/** Opens everything that the routes need. It runs while fonts load. */
 async function prepareApp(): Promise<void> {
-  await Promise.all([waitForHydration(), watchSystemAccessibility()]);
-  watchEntitlement();
+  try {
+    const [runtime] = await Promise.all([getRuntime(), watchSystemAccessibility()]);
+    watchEntitlement();
+    watchSyncTriggers(runtime);
+    useStartupStore.setState({ status: 'ready', runtime }, true);
+  } catch (error) {
+    useStartupStore.setState({ status: 'failed', message: toFailure(error).message }, true);
+  }
 }
 
 export function startApp(options: AppOptions): void {
   void preventAutoHideAsync();
   setAppOptions(options);
-  const preparation = prepareApp();
-  registerRootComponent(() => <App preparation={preparation} />);
+  void prepareApp();
+  registerRootComponent(App);
 }

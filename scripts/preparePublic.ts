@@ -1,3 +1,4 @@
+import { buildSync } from 'esbuild';
 import { cpSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -7,13 +8,21 @@ import path from 'node:path';
 const repositoryDirectory = path.resolve(__dirname, '..');
 const publicDirectory = path.join(repositoryDirectory, 'public');
 const outputDirectory = path.resolve(repositoryDirectory, process.argv[2] ?? '.', 'public');
-const sqliteDirectory = path.dirname(
-  createRequire(__filename).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
-);
+const sqliteDirectory = path.join(publicDirectory, 'sqlite');
 
-for (const fileName of ['sqlite3.mjs', 'sqlite3.wasm']) {
-  cpSync(path.join(sqliteDirectory, fileName), path.join(publicDirectory, 'sqlite', fileName));
-}
+// Metro cannot bundle SQLite's WebAssembly loader, which finds sqlite3.wasm through import.meta.url.
+rmSync(sqliteDirectory, { recursive: true, force: true });
+buildSync({
+  entryPoints: [path.join(repositoryDirectory, 'src/db/drivers/sqliteWorker.ts')],
+  outfile: path.join(sqliteDirectory, 'worker.js'),
+  bundle: true,
+  minify: true,
+  format: 'esm',
+});
+cpSync(
+  createRequire(__filename).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
+  path.join(sqliteDirectory, 'sqlite3.wasm'),
+);
 
 if (outputDirectory !== publicDirectory) {
   rmSync(outputDirectory, { recursive: true, force: true });

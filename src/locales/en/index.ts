@@ -1,3 +1,4 @@
 // One namespace per area, in alphabetical order.
 export { default as common } from './common.json';
+export { default as errors } from './errors.json';
 export { default as navigation } from './navigation.json';

@@ -1,0 +1,30 @@
+import { AppState } from 'react-native';
+import { scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
+import type { Runtime } from '@/hooks/useRuntime';
+import { getAppOptions } from '@/services/appOptions';
+import { useNetworkStore } from '@/stores/networkStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+/** Leaves the database to the first screen's queries. */
+const LAUNCH_SYNC_DELAY_MS = 750;
+
+/** Syncs on launch, on return to the app, on reconnect, and when the backend URL changes. */
+export function watchSyncTriggers({ engine, reportError }: Runtime): void {
+  const syncAutomatically = (): void => void engine.syncAllAccounts('automatic');
+
+  setTimeout(syncAutomatically, LAUNCH_SYNC_DELAY_MS);
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') syncAutomatically();
+  });
+  // Going offline triggers a run too, which records that status on each account.
+  useNetworkStore.subscribe((network, previous) => {
+    if (network.isOnline !== previous.isOnline) syncAutomatically();
+  });
+  useSettingsStore.subscribe((settings, previous) => {
+    if (settings.apiUrl !== previous.apiUrl) void engine.syncAllAccounts('manual');
+  });
+
+  const { push } = getAppOptions();
+  push?.onMessage(() => scheduleLibraryRefresh(['accounts', 'articles']));
+  push?.register().catch(reportError);
+}

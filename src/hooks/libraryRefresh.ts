@@ -1,0 +1,34 @@
+import type { Query } from '@tanstack/react-query';
+import type { Topic } from '@/sync/environment';
+import { createSerialRunner } from '@/sync/serialRunner';
+import { queryClient } from './queryClient';
+
+/** A sync writes many times a second; the screen follows at this rate. */
+const MIN_REFRESH_INTERVAL_MS = 300;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+/** Runs the library queries that depend on any of `topics` again. */
+export async function refreshLibrary(topics: readonly Topic[]): Promise<void> {
+  const predicate = (query: Query): boolean =>
+    query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
+  // Invalidation alone does not restart a first fetch, which may have read the library before the write.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+const runThrottledRefresh = createSerialRunner<readonly Topic[]>(
+  async (topics) => {
+    await refreshLibrary(topics);
+    await new Promise((resolve) => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+  },
+  (first, second) => [...new Set([...first, ...second])],
+);
+
+export function scheduleLibraryRefresh(topics: readonly Topic[]): void {
+  void runThrottledRefresh(topics);
+}

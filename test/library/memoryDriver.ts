@@ -1,0 +1,13 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import type { SqlDriver } from '@/db/driver';
+import { runWasmQuery } from '@/db/drivers/wasmQuery';
+
+const sqlite = initializeSqlite();
+
+export async function openMemoryDriver(): Promise<SqlDriver & { close(): void }> {
+  const database = new (await sqlite).oo1.DB(':memory:');
+  return {
+    query: async (sql, parameters) => runWasmQuery(database, sql, parameters),
+    close: () => database.close(),
+  };
+}
