@@ -15,7 +15,7 @@ export interface FeedSource {
 }
 
 const SNIFF_BYTES = 64 * 1024;
-const XML_FEED_SIGNATURE = /<(?:\w+:)?(?:rss|feed|channel)[\s>]|<entry\s+xmlns/i;
+const XML_FEED_SIGNATURE = /<(?:\w+:)?(?:rss|feed|channel)[\s/>]|<entry\s+xmlns/i;
 const JSON_FEED_SIGNATURE = /jsonfeed\.org\\?\/version|"(?:content_html|content_text|home_page_url)"/;
 
 /** Parses an RSS, Atom or JSON feed. Throws a `FeedError`: `not_a_feed`, `too_large` or `too_deep`. */

@@ -5,6 +5,7 @@ export interface StoredItem {
   id: string;
   link?: string | null;
   title?: string;
+  publishedAt?: number | null;
 }
 
 /** An id is `base` or `base.qualifier`. The qualifier separates items that share a guid. */
@@ -82,33 +83,40 @@ export function assignItemIds(sourceItems: SourceItem[]): FeedItem[] {
   return items.map(({ guid, ...item }) => item);
 }
 
-function getLinkAndTitle({ link, title }: StoredItem): string {
-  return `${normalizeIdentifier(link)}\n${title}`;
+function isQualified({ id }: StoredItem): boolean {
+  return id.includes(QUALIFIER_SEPARATOR);
 }
+
+/** Keys that pair an item with a stored one, from the strongest evidence to the weakest. */
+const MATCHING_KEYS: ((item: StoredItem) => string)[] = [
+  (item) => `${normalizeIdentifier(item.link)}\n${item.title}\n${item.publishedAt}`,
+  (item) => `${normalizeIdentifier(item.link)}\n${item.title}`,
+  (item) => (isQualified(item) ? item.id : ''),
+  (item) => normalizeIdentifier(item.link),
+];
 
 /** Maps items that share one base id to the ids under which they are, or must be, stored. */
 function matchGroup(items: FeedItem[], storedItems: StoredItem[]): Map<FeedItem, string> {
   const ids = new Map<FeedItem, string>();
-  const unmatched = new Set(storedItems);
-  const matchBy = (getKey: (item: StoredItem) => string): void => {
-    const candidates = groupBy(Array.from(unmatched), getKey);
-    for (const [key, [item, ...others]] of groupBy(
-      items.filter((item) => !ids.has(item)),
-      getKey,
-    )) {
-      const [stored, ...otherStored] = candidates.get(key) ?? [];
-      if (!key || !item || !stored || others.length > 0 || otherStored.length > 0) continue;
+  const claimedIds = new Set<string>();
+  for (const getKey of MATCHING_KEYS) {
+    const storedByKey = groupBy(storedItems, getKey);
+    for (const [key, [item, secondItem]] of groupBy(items, getKey)) {
+      const [stored, secondStored] = storedByKey.get(key) ?? [];
+      const isUniquePair = key && item && stored && !secondItem && !secondStored;
+      if (!isUniquePair || ids.has(item) || claimedIds.has(stored.id)) continue;
       ids.set(item, stored.id);
-      unmatched.delete(stored);
+      claimedIds.add(stored.id);
     }
-  };
-  matchBy(({ id }) => (id.includes(QUALIFIER_SEPARATOR) ? id : ''));
-  matchBy(getLinkAndTitle);
+  }
 
+  const prunedIds = new Set(storedItems.filter(({ title }) => title === undefined).map(({ id }) => id));
   for (const item of items) {
-    // The guid is known to repeat, so the unqualified id may belong to a different stored item.
-    if (!ids.has(item) && !item.id.includes(QUALIFIER_SEPARATOR))
-      ids.set(item, qualifyId(item, getLinkAndTitle(item)));
+    if (ids.has(item) || (isQualified(item) && !claimedIds.has(item.id))) continue;
+    // The item's own id may belong to a different stored item, so it is qualified further.
+    const idWithLink = qualifyId(item, normalizeIdentifier(item.link));
+    const prunedId = [item.id, idWithLink].find((id) => prunedIds.has(id));
+    ids.set(item, prunedId ?? qualifyId({ id: idWithLink }, item.title));
   }
   return ids;
 }
@@ -118,9 +126,7 @@ function matchGroup(items: FeedItem[], storedItems: StoredItem[]): Map<FeedItem,
  * changes when another item with the same guid enters or leaves the document; this undoes that change.
  */
 export function matchStoredItems(items: FeedItem[], storedItems: StoredItem[]): FeedItem[] {
-  const repeatedBaseIds = new Set(
-    [...items, ...storedItems].filter(({ id }) => id.includes(QUALIFIER_SEPARATOR)).map(getBaseId),
-  );
+  const repeatedBaseIds = new Set([...items, ...storedItems].filter(isQualified).map(getBaseId));
   if (repeatedBaseIds.size === 0) return items;
   const itemGroups = groupBy(items, getBaseId);
   const storedGroups = groupBy(storedItems, getBaseId);

@@ -52,5 +52,5 @@ export function renderImage(imageUrl: string | null): string {
 /** Renders a link to the page of a hosted video, with its thumbnail. */
 export function renderVideoLink(pageUrl: string, imageUrl: string | null): string {
   const thumbnail = imageUrl ? `${renderImage(imageUrl)}<br>` : '';
-  return `<p><a href="${escapeHtml(pageUrl)}">${thumbnail || escapeHtml(getUrlKey(pageUrl))}</a></p>`;
+  return `<p><a href="${escapeHtml(pageUrl)}">${thumbnail}${escapeHtml(getUrlKey(pageUrl))}</a></p>`;
 }

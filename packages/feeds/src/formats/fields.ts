@@ -36,7 +36,9 @@ export function readBody(element: XmlElement): string {
   // Atom encodes inline content of these media types as Base64.
   if (/^(?:image|audio|video|application)\//.test(type)) return '';
   const isHtmlByDefault = element.name === 'description' || element.name === 'content:encoded';
-  return isHtmlByDefault ? getText(element) : toHtml(getText(element));
+  const text = getText(element);
+  const hasPlainParagraphs = !text.includes('<') && text.includes('\n\n');
+  return isHtmlByDefault && !hasPlainParagraphs ? text : toHtml(text);
 }
 
 function readTitleText(element: XmlElement): string {

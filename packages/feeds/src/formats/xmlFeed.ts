@@ -66,10 +66,25 @@ function collectItems(parent: XmlElement, items: XmlElement[] = []): XmlElement[
   return items;
 }
 
+function readItems(document: XmlElement, feed: FeedContext, isTruncated: boolean): SourceItem[] {
+  const elements = collectItems(document);
+  const partial = isTruncated && !elements[elements.length - 1]?.isClosed ? elements.pop() : undefined;
+  const items = elements.map((element) => readItem(element, feed));
+  if (!partial) return items;
+
+  const children = partial.children.filter((child) => child.isClosed || BODY_NAMES.includes(child.name));
+  const item = readItem({ ...partial, children }, feed);
+  // An item that lost its guid would get a second identity once it arrives complete.
+  const hasIdentity = item.guid || (item.link && items.every(({ guid, link }) => !guid || guid === link));
+  return hasIdentity ? [...items, item] : items;
+}
+
 function findFeedRoot(document: XmlElement): XmlElement {
   const root =
     findDescendant(document, ['rss', 'feed', 'rdf:rdf', 'channel']) ?? findChild(document, 'entry');
-  if (root && (root.name !== 'rdf:rdf' || findDescendant(root, ['channel', 'item']))) return root;
+  // RDF has other uses, and a web page can contain a stray <feed> tag, so both need more evidence.
+  const isUnambiguous = root && root.name !== 'rdf:rdf' && document.children.includes(root);
+  if (root && (isUnambiguous || findDescendant(root, ['channel', 'item', 'entry']))) return root;
   const rootName = document.children[0]?.name.slice(0, 40);
   if (rootName === 'html') throw new FeedError('not_a_feed', 'The document is a web page, not a feed.');
   const cause = rootName ? `its root element is <${rootName}>` : 'it is neither XML nor JSON';
@@ -85,14 +100,10 @@ export function readXmlFeed(text: string, feedUrl: string): SourceFeed {
   const header = channel ?? root;
   const context = { feedUrl, baseUrl, author: readAuthor(header) };
 
-  const items = collectItems(document);
-  // A truncated item may have lost its guid, and would get another identity once it arrives complete.
-  if (!root.isClosed && !header.isClosed && items.at(-1)?.isClosed === false) items.pop();
-
   return {
     title: root.name === 'entry' ? '' : readTitle(header),
     siteUrl: readPageLink(header, baseUrl),
     selfUrl: readRelatedLink(header, 'self', baseUrl),
-    items: items.map((item) => readItem(item, context)),
+    items: readItems(document, context, !root.isClosed && !header.isClosed),
   };
 }

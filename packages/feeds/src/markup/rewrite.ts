@@ -19,7 +19,7 @@ function getEmbedPageUrl(url: string): string {
       /^https?:\/\/(?:www\.)?youtube(?:-nocookie)?\.com\/(?:embed|v)\/(?!videoseries)([\w-]+).*/,
       'https://www.youtube.com/watch?v=$1',
     )
-    .replace(/^https?:\/\/player\.vimeo\.com\/video\/(\d+)(?!.*[?&]h=).*/, 'https://vimeo.com/$1');
+    .replace(/^https?:\/\/player\.vimeo\.com\/video\/(\d+)\b(?!.*[?&]h=).*/, 'https://vimeo.com/$1');
 }
 
 function renderEmbedLink(attributes: Attributes, baseUrl: string): string {

@@ -1,6 +1,12 @@
 const ILLEGAL_CHARACTERS = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
-const STRAY_LESS_THAN = /<[^A-Za-z_/!?\s]/;
-const CDATA_OR_STRAY_LESS_THAN = /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(?![A-Za-z_/!?])/g;
+const CDATA = /<!\[CDATA\[[^]*?(?:\]\]>|$)/.source;
+const STRAY_LESS_THAN = /<(?![A-Za-z_/!?\s])/.source;
+const FIELD_WITH_MARKUP = /<(title|description|content:encoded)>[^<]*<(?![/!])[^]*?(?:<\/(?:\1|item)>|$)/
+  .source;
+const UNTERMINATED_TAG = /<(?![!?]|\/?[A-Za-z][^<>"]*(?:"[^<"]*"[^<>"]*){0,50}>)/.source;
+const SUSPECT_MARKUP = new RegExp(`${STRAY_LESS_THAN}|${FIELD_WITH_MARKUP}`);
+const CDATA_OR_SUSPECT_MARKUP = new RegExp(`${CDATA}|${SUSPECT_MARKUP.source}`, 'g');
+const CDATA_OR_UNTERMINATED_TAG = new RegExp(`${CDATA}|${UNTERMINATED_TAG}`, 'g');
 /** Only short literal values are expanded: no nesting, no external entities and bounded growth. */
 const ENTITY_DECLARATION = /<!ENTITY\s+([\w.-]+)\s+(?:"([^"<]{0,200})"|'([^'<]{0,200})')\s*>/g;
 const MAX_PROLOG_LENGTH = 64 * 1024;
@@ -22,10 +28,17 @@ function expandDeclaredEntities(source: string): string {
   );
 }
 
+/** An unterminated tag or quote in unescaped text would otherwise consume the elements that follow it. */
+function escapeUnterminatedTags(markup: string): string {
+  if (markup.startsWith('<!')) return markup;
+  return markup.replace(CDATA_OR_UNTERMINATED_TAG, (match) => (match === '<' ? '&lt;' : match));
+}
+
 /** Normalizes line ends, expands declared entities and escapes each "<" that cannot start a tag. */
 export function repairXml(source: string): string {
   const normalized = source.includes('\r') ? source.replace(/\r\n?/g, '\n') : source;
   const expanded = expandDeclaredEntities(removeIllegalCharacters(normalized));
-  if (!STRAY_LESS_THAN.test(expanded)) return expanded;
-  return expanded.replace(CDATA_OR_STRAY_LESS_THAN, (match) => (match === '<' ? '&lt;' : match));
+  return SUSPECT_MARKUP.test(expanded)
+    ? expanded.replace(CDATA_OR_SUSPECT_MARKUP, escapeUnterminatedTags)
+    : expanded;
 }
