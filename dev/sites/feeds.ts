@@ -1,4 +1,4 @@
-import { escapeHtml } from '@riffle/feeds/html';
+import { escapeUTF8 } from 'entities/escape';
 import type { FeedFormat } from './catalog.ts';
 
 export interface PublishedItem {
@@ -20,7 +20,7 @@ interface FeedDocument {
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 
 function renderElement(name: string, text: string | undefined, attributes = ''): string {
-  return text === undefined ? '' : `<${name}${attributes}>${escapeHtml(text)}</${name}>`;
+  return text === undefined ? '' : `<${name}${attributes}>${escapeUTF8(text)}</${name}>`;
 }
 
 function renderRss({ title, siteUrl, articles }: FeedDocument): string {
@@ -45,7 +45,7 @@ function renderAtom({ title, feedUrl, siteUrl, articles }: FeedDocument): string
     (article) => `<entry>
       ${renderElement('id', article.id)}
       ${renderElement('title', article.title)}
-      <link href="${escapeHtml(article.link ?? siteUrl)}"/>
+      <link href="${escapeUTF8(article.link ?? siteUrl)}"/>
       ${renderElement('updated', new Date(article.publishedAt).toISOString())}
       ${renderElement('content', article.contentHtml, ' type="html"')}
     </entry>`,
@@ -54,7 +54,7 @@ function renderAtom({ title, feedUrl, siteUrl, articles }: FeedDocument): string
     <feed xmlns="http://www.w3.org/2005/Atom">
     ${renderElement('id', feedUrl)}${renderElement('title', title)}
     ${renderElement('updated', new Date(articles[0]?.publishedAt ?? 0).toISOString())}
-    <link href="${escapeHtml(siteUrl)}"/><link rel="self" href="${escapeHtml(feedUrl)}"/>
+    <link href="${escapeUTF8(siteUrl)}"/><link rel="self" href="${escapeUTF8(feedUrl)}"/>
     ${entries.join('\n')}
     </feed>`;
 }

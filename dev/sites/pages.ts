@@ -1,4 +1,4 @@
-import { escapeHtml } from '@riffle/feeds/html';
+import { escapeUTF8 } from 'entities/escape';
 import { listSiteFeeds, type SampleArticle, type SampleFeed } from './articles.ts';
 import { SAMPLE_SITES } from './catalog.ts';
 import { FEED_FORMATS } from './feeds.ts';
@@ -16,7 +16,7 @@ function renderPage({ title, body, head = '', hue = 262 }: Page): string {
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)}</title>
+<title>${escapeUTF8(title)}</title>
 ${head}
 <style>
   html { color-scheme: light dark; border-top: 6px solid hsl(${hue} 55% 42%); background: Canvas; }
@@ -33,7 +33,7 @@ ${head}
 }
 
 function renderLinkList(links: { link: string; title: string }[]): string {
-  return `<ul>${links.map(({ link, title }) => `<li><a href="${escapeHtml(link)}">${escapeHtml(title)}</a></li>`).join('')}</ul>`;
+  return `<ul>${links.map(({ link, title }) => `<li><a href="${escapeUTF8(link)}">${escapeUTF8(title)}</a></li>`).join('')}</ul>`;
 }
 
 export function renderIndexPage(): string {
@@ -51,15 +51,15 @@ export function renderHomePage(feed: SampleFeed): string {
   const { title, tagline, format, hue } = feed.site;
   const linkTags = listSiteFeeds(feed).map(
     (siteFeed) =>
-      `<link rel="alternate" type="${FEED_FORMATS[format].contentType}" title="${escapeHtml(siteFeed.title)}" href="${new URL(siteFeed.feedUrl).pathname}">`,
+      `<link rel="alternate" type="${FEED_FORMATS[format].contentType}" title="${escapeUTF8(siteFeed.title)}" href="${new URL(siteFeed.feedUrl).pathname}">`,
   );
-  const body = `<main><h1>${escapeHtml(title)}</h1><p>${escapeHtml(tagline)}</p>${renderLinkList(feed.articles)}</main>`;
+  const body = `<main><h1>${escapeUTF8(title)}</h1><p>${escapeUTF8(tagline)}</p>${renderLinkList(feed.articles)}</main>`;
   return renderPage({ title, hue, head: linkTags.join('\n'), body });
 }
 
 /** Article pages declare no feed, so discovery has to find it through the site's home page. */
 export function renderArticlePage({ site, siteUrl }: SampleFeed, article: SampleArticle): string {
-  const body = `<nav><a href="${escapeHtml(siteUrl)}">${escapeHtml(site.title)}</a></nav>
-<main><article><h1>${escapeHtml(article.title)}</h1>${article.pageHtml}</article></main>`;
+  const body = `<nav><a href="${escapeUTF8(siteUrl)}">${escapeUTF8(site.title)}</a></nav>
+<main><article><h1>${escapeUTF8(article.title)}</h1>${article.pageHtml}</article></main>`;
   return renderPage({ title: article.title, hue: site.hue, body });
 }
