@@ -1,5 +1,6 @@
 import { useEntitlementStore } from './entitlementStore';
 import { useSettingsStore } from './settingsStore';
+import { useSourcesLayoutStore } from './sourcesLayoutStore';
 
 /** Resolves when every persisted store has loaded. */
 export async function waitForHydration(): Promise<void> {
@@ -7,6 +8,7 @@ export async function waitForHydration(): Promise<void> {
     // One entry per persisted store.
     useEntitlementStore,
     useSettingsStore,
+    useSourcesLayoutStore,
   ];
   await Promise.all(stores.map((store) => store.hydration));
 }

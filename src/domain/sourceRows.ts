@@ -1,0 +1,121 @@
+import { isReadLaterService, type Account } from './accounts';
+import { sumBy } from './collections';
+import type { Source } from './scope';
+import { buildAccountBranch, type Branch } from './sourceTree';
+import type { Feed, Folder, Tree } from './tree';
+
+export type SourcesMode = 'unread' | 'all';
+
+export interface SourcesLayout {
+  mode: SourcesMode;
+  /** The keys of collapsed account and folder rows. */
+  collapsedKeys: readonly string[];
+}
+
+interface RowBase {
+  key: string;
+  /** The key of the enclosing row; `null` for an account. */
+  parentKey: string | null;
+  depth: number;
+  unreadCount: number;
+}
+
+interface GroupSummary {
+  isCollapsed: boolean;
+  feedCount: number;
+  failingCount: number;
+}
+
+export type AccountRow = RowBase & GroupSummary & { kind: 'account'; account: Account };
+export type FolderRow = RowBase & GroupSummary & { kind: 'folder'; folder: Folder; isInMustRead: boolean };
+/** A feed has one row in each of its folders. */
+export type FeedRow = RowBase & { kind: 'feed'; feed: Feed; folderId: number | null };
+export type TreeRow = AccountRow | FolderRow | FeedRow;
+
+export interface AccountBranch extends Branch {
+  account: Account;
+}
+
+export function buildAccountBranches(accounts: readonly Account[], tree: Tree): AccountBranch[] {
+  return accounts.map((account) => ({ ...buildAccountBranch(tree, account.id), account }));
+}
+
+export function getGroupKey(kind: 'account' | 'folder', id: number): string {
+  return `${kind}-${id}`;
+}
+
+export function getRowSource(row: TreeRow): Source {
+  if (row.kind === 'account') return { kind: 'account', id: row.account.id };
+  return { kind: row.kind, id: row.kind === 'folder' ? row.folder.id : row.feed.id };
+}
+
+/** Lists the visible rows of every account's tree, in display order. */
+export function listTreeRows(
+  branches: readonly AccountBranch[],
+  unreadByFeedId: Readonly<Record<number, number>>,
+  { mode, collapsedKeys }: SourcesLayout,
+): TreeRow[] {
+  const rows: TreeRow[] = [];
+  const collapsedKeySet = new Set(collapsedKeys);
+  const getUnreadCount = (feed: Feed): number => unreadByFeedId[feed.id] ?? 0;
+  // A count of 0 proves nothing about a feed that is failing or has never been fetched.
+  const isFeedVisible = (feed: Feed): boolean =>
+    mode === 'all' || getUnreadCount(feed) > 0 || feed.lastFailure !== null || feed.lastSuccessAt === null;
+
+  function summarizeGroup(
+    key: string,
+    { subtreeFeeds }: Branch,
+  ): GroupSummary & Pick<RowBase, 'key' | 'unreadCount'> {
+    return {
+      key,
+      isCollapsed: collapsedKeySet.has(key),
+      unreadCount: sumBy(subtreeFeeds, getUnreadCount),
+      feedCount: subtreeFeeds.length,
+      failingCount: subtreeFeeds.filter((feed) => feed.lastFailure !== null).length,
+    };
+  }
+
+  function appendChildren(branch: Branch, folderId: number | null, parentKey: string, depth: number): void {
+    for (const child of branch.folders) {
+      // An empty folder stays visible, or a new one would vanish as it is made.
+      if (child.subtreeFeeds.length > 0 && !child.subtreeFeeds.some(isFeedVisible)) continue;
+      const { folder, isInMustRead } = child;
+      const summary = summarizeGroup(getGroupKey('folder', folder.id), child);
+      rows.push({ ...summary, kind: 'folder', parentKey, depth, folder, isInMustRead });
+      if (!summary.isCollapsed) appendChildren(child, folder.id, summary.key, depth + 1);
+    }
+    for (const feed of branch.feeds.filter(isFeedVisible)) {
+      const key = `${parentKey}-feed-${feed.id}`;
+      rows.push({ kind: 'feed', key, parentKey, depth, unreadCount: getUnreadCount(feed), feed, folderId });
+    }
+  }
+
+  for (const branch of branches) {
+    const { account } = branch;
+    const summary = summarizeGroup(getGroupKey('account', account.id), branch);
+    rows.push({ ...summary, kind: 'account', parentKey: null, depth: 0, account });
+    if (!summary.isCollapsed && !isReadLaterService(account.service))
+      appendChildren(branch, null, summary.key, 0);
+  }
+  return rows;
+}
+
+function getSourceId(source: Source): string {
+  return 'id' in source ? `${source.kind}-${source.id}` : source.kind;
+}
+
+/**
+ * Returns the nearest of `visibleSources` after (`step` 1) or before (`step` -1) `current`. `allSources` gives the
+ * order, because reading `current` can have hidden it. A source that is listed twice is visited once.
+ */
+export function findAdjacentSource(
+  current: Source,
+  step: 1 | -1,
+  { allSources, visibleSources }: Record<'allSources' | 'visibleSources', readonly Source[]>,
+): Source | null {
+  const visibleIds = new Set(visibleSources.map(getSourceId));
+  const entries = [...new Map(allSources.map((source) => [getSourceId(source), source]))];
+  if (step === -1) entries.reverse();
+  const currentIndex = entries.findIndex(([id]) => id === getSourceId(current));
+  return entries.slice(currentIndex + 1).find(([id]) => visibleIds.has(id))?.[1] ?? null;
+}
