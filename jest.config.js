@@ -25,9 +25,14 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    testEnvironment: '<rootDir>/test/ui/environment.js',
+    moduleNameMapper: {
+      '^@sqlite.org/sqlite-wasm$': '<rootDir>/test/ui/sqliteWasm.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '<rootDir>/test/ui/environment.js',
       '/node_modules/@react-native/babel-preset/',
       '/node_modules/react-native-worklets/plugin/',
     ],

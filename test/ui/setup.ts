@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { TextDecoder } from 'node:util';
 import { queryClient } from '@/hooks/queryClient';
 import '@/locales';
 import { setAppOptions } from '@/services/appOptions';
@@ -18,6 +19,9 @@ jest.mock('expo-key-event', () => {
   const controls = { startListening: jest.fn(), stopListening: jest.fn() };
   return { useKeyEventListener: jest.fn(() => controls) };
 });
+
+// Under Node, @exodus/bytes assumes that the global is Node's, and not Expo's UTF-8 polyfill.
+Object.assign(globalThis, { TextDecoder });
 
 configure({ asyncUtilTimeout: 20_000 });
 

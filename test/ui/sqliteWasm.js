@@ -1,0 +1,2 @@
+// Replaces @sqlite.org/sqlite-wasm under Jest; see environment.js.
+module.exports = globalThis.initializeSqlite;
