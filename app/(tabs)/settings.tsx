@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/primitives/Header';
-import { Screen } from '@/components/primitives/Screen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
 export default function SettingsRoute(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return (
-    <Screen>
-      <Header variant="tab" title={t('tabs.settings')} />
-    </Screen>
-  );
+  return <SettingsScreen issueCount={0} />;
 }

@@ -8,7 +8,7 @@ export interface Entitlement {
 export type PremiumStatus = 'free' | 'premium' | 'expired';
 
 /** Every premium feature, and what is left of it after expiry. A feature not listed here is free. */
-export const PREMIUM_GATES = {
+const PREMIUM_GATES = {
   addFeed: { afterExpiry: 'locked' },
   feedManagement: { afterExpiry: 'readOnly' },
   hotLinks: { afterExpiry: 'readOnly' },
@@ -21,6 +21,8 @@ export const PREMIUM_GATES = {
 } as const satisfies Record<string, { afterExpiry: 'locked' | 'readOnly' }>;
 
 export type PremiumFeature = keyof typeof PREMIUM_GATES;
+
+export const PREMIUM_FEATURES = Object.keys(PREMIUM_GATES) as PremiumFeature[];
 
 export interface FeatureAccess {
   canView: boolean;

@@ -3,7 +3,10 @@ import type { ThemeId } from '@/theme/palettes';
 import { DEFAULT_TEXT_SIZE, type FontId } from '@/theme/typography';
 import { createPersistedStore } from './createPersistedStore';
 
-export type ListLayout = 'full' | 'compact' | 'headlines';
+export const LIST_LAYOUTS = ['full', 'compact', 'headlines'] as const;
+export const RETENTION_DAYS = [45, 90, 365, null] as const;
+
+export type ListLayout = (typeof LIST_LAYOUTS)[number];
 
 export interface Settings {
   themeId: ThemeId;
@@ -23,7 +26,7 @@ export interface Settings {
   appIcon: string;
   blockedDomains: string[];
   /** Days that read articles are kept after arrival; `null` keeps them indefinitely. */
-  retentionDays: 45 | 90 | 365 | null;
+  retentionDays: (typeof RETENTION_DAYS)[number];
   keepMustReadUnread: boolean;
   /** Overrides the build's backend URL. `getApiUrl` returns the one in effect. */
   apiUrl: string | null;

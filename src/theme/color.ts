@@ -7,6 +7,13 @@ export const MIN_CONTRAST = 4.5;
 
 const ADJUSTMENT_STEP_COUNT = 20;
 
+/** Parses three or six hex digits, with or without `#`. Returns `null` for any other text. */
+export function parseHexColor(text: string): string | null {
+  const digits = /^#?([\dA-F]{3}|[\dA-F]{6})$/.exec(text.trim().toUpperCase())?.[1];
+  if (!digits) return null;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}
+
 function parseChannels(color: string): [number, number, number] {
   const value = Number.parseInt(color.slice(1), 16);
   return [value >> 16, (value >> 8) & 0xff, value & 0xff];

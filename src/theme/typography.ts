@@ -21,6 +21,7 @@ export const TEXT_VARIANTS = {
   screenTitle: { fontSize: 26, lineHeight: 32, letterSpacing: -0.6, weight: 'bold' },
   sheetTitle: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4, weight: 'bold' },
   section: { fontSize: 17, lineHeight: 23, letterSpacing: -0.2, weight: 'bold' },
+  reading: { fontSize: DEFAULT_TEXT_SIZE, lineHeight: 26, letterSpacing: 0, weight: 'regular' },
   cardTitle: { fontSize: 16, lineHeight: 21, letterSpacing: -0.2, weight: 'semibold' },
   rowTitle: { fontSize: 15, lineHeight: 20, letterSpacing: -0.1, weight: 'semibold' },
   body: { fontSize: 14, lineHeight: 20, letterSpacing: 0, weight: 'regular' },

@@ -13,6 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./MockModal'));
+jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
 jest.mock('@/services/haptics');
 jest.mock('@/services/announce');
 jest.mock('expo-key-event', () => {

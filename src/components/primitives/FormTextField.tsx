@@ -8,18 +8,21 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Fields to revalidate when this one changes. */
+  dependentFields?: FieldPath<Values>[];
 }
 
 /** A `TextField` bound to a react-hook-form field. Focus it with the form's `setFocus`. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentFields,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentFields } });
   return (
     <TextField
       {...props}

@@ -22,10 +22,11 @@ interface RowContentProps {
   /** Shows the Premium badge. The caller still gates `onPress`. */
   isLocked?: boolean;
   isDestructive?: boolean;
+  disabled?: boolean;
   testID?: string;
 }
 
-export interface RowProps extends RowContentProps, Pick<PressableProps, 'disabled' | 'autoFocus'> {
+export interface RowProps extends RowContentProps, Pick<PressableProps, 'autoFocus'> {
   onPress(): void;
 }
 
@@ -45,13 +46,16 @@ function RowContent({
   badge,
   isLocked,
   isDestructive,
+  disabled,
 }: RowContentProps): ReactNode {
   const { t } = useTranslation();
+  const iconTone = isDestructive ? 'danger' : tone;
+  const labelColor = isDestructive ? 'danger' : 'text';
   return (
     <>
-      {icon && <IconDisc name={icon} tone={isDestructive ? 'danger' : tone} />}
+      {icon && <IconDisc name={icon} tone={disabled ? 'neutral' : iconTone} />}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
+        <Text variant="rowTitle" color={disabled ? 'muted' : labelColor}>
           {label}
         </Text>
         {hint ? (
@@ -75,7 +79,6 @@ function RowContent({
 export function ActionRow({
   role,
   checked,
-  disabled,
   autoFocus,
   onPress,
   children,
@@ -87,7 +90,7 @@ export function ActionRow({
       label={useRowLabel(content)}
       role={role}
       checked={checked}
-      disabled={disabled}
+      disabled={content.disabled}
       autoFocus={autoFocus}
       onPress={() => onPress()}
       testID={content.testID}
@@ -95,7 +98,7 @@ export function ActionRow({
       pressedStyle={{ backgroundColor: colors.inset, borderRadius: 0 }}
     >
       <RowContent {...content} />
-      {children}
+      {children && <View style={content.disabled && styles.disabledIndicator}>{children}</View>}
     </Pressable>
   );
 }
@@ -163,7 +166,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 10,
     borderRadius: RADIUS.card,
+    // A disabled row is not dimmed, because its hint gives the reason and must stay readable.
+    opacity: 1,
   },
+  disabledIndicator: { opacity: 0.45 },
   texts: { flex: 1, gap: SPACE.xxs },
   value: { maxWidth: '40%' },
 });

@@ -1,16 +1,20 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type RefAttributes } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE, useTheme } from '@/theme';
 
-interface ScreenProps {
+export interface ScreenProps {
   /** Stays above the content. */
   header?: ReactNode;
   /** Stays below the content, clear of the home bar and the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
   testID?: string;
+}
+
+interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
+  scrollViewProps?: ScrollViewProps & RefAttributes<ScrollView>;
 }
 
 /** Returns the bottom padding that keeps scrolling content clear of the tab bar or the home bar. */
@@ -42,7 +46,13 @@ export function Screen({ header, footer, children, testID }: ScreenProps): React
       <View style={styles.column}>
         {header}
         {children}
-        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[styles.footer, { borderColor: colors.border, paddingBottom: insets.bottom + SPACE.md }]}
+          >
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -52,12 +62,14 @@ export function Screen({ header, footer, children, testID }: ScreenProps): React
 export function ScrollScreen({
   children,
   refreshControl,
+  scrollViewProps,
   ...props
-}: ScreenProps & Pick<ScrollViewProps, 'refreshControl'>): ReactNode {
+}: ScrollScreenProps): ReactNode {
   const bottomClearance = useBottomClearance();
   return (
     <Screen {...props}>
       <ScrollView
+        {...scrollViewProps}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: props.footer ? SPACE.lg : bottomClearance }]}
@@ -72,5 +84,10 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: SIZE.contentWidth, alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACE.gutter, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

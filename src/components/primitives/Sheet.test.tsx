@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useCommands } from '@/hooks/useCommands';
 import { showToast } from '@/stores/toastStore';
-import { pressKey, renderScreen } from '../../../test/ui/render';
+import { pressButton, pressKey, renderScreen } from '../../../test/ui/render';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FormSheet } from './FormSheet';
 import { MenuSheet } from './MenuSheet';
@@ -42,7 +42,6 @@ function RenameSheet({ isDirty }: { isDirty: boolean }) {
   );
 }
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const waitForModalCount = (count: number) =>
   waitFor(() => expect(screen.queryAllByTestId('modal').length).toBe(count));
 

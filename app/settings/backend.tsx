@@ -1,0 +1,1 @@
+export { BackendScreen as default } from '@/components/settings/BackendScreen';

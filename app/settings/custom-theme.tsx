@@ -1,0 +1,1 @@
+export { CustomThemeScreen as default } from '@/components/settings/CustomThemeScreen';

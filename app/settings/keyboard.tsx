@@ -1,0 +1,1 @@
+export { KeyboardHelpScreen as default } from '@/components/settings/KeyboardHelpScreen';
