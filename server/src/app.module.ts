@@ -14,9 +14,11 @@ import { MediaModule } from './media/media.module.ts';
 import type { ServerOptions } from './options.ts';
 import { RateLimitGuard } from './rateLimit/rateLimit.guard.ts';
 import { RateLimiter } from './rateLimit/rateLimiter.ts';
+import { SessionModule } from './session/session.module.ts';
+import { SyncModule } from './sync/sync.module.ts';
 
 @Module({
-  imports: [DevicesModule, FeedsModule, ExtractModule, MediaModule, MailModule],
+  imports: [DevicesModule, SessionModule, SyncModule, FeedsModule, ExtractModule, MediaModule, MailModule],
   controllers: [HealthController],
   providers: [
     RateLimiter,

@@ -15,6 +15,8 @@ export interface ServiceOptions {
   oauthClients?: Partial<Record<ServiceId, OAuthClient>>;
   /** Replaces the base URL of a hosted service. */
   baseUrls?: Partial<Record<ServiceId, string>>;
+  /** The public HTTPS page that Readeck's consent screen shows as the app's website. */
+  websiteUrl?: string;
 }
 
 export interface ServerOptions {

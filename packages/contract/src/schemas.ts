@@ -23,7 +23,7 @@ const HEADER_VALUE = /^[\t\x20-\x7e\x80-\xff]*$/;
 const HOST_NAME_OR_ADDRESS = /^(?:[\p{L}\p{N}_.-]+|[\da-f]*:[\da-f]*:[\da-f:.]+)$/iu;
 
 // yup's own url() refuses "localhost" and other single-label hosts.
-const httpUrl = string()
+export const httpUrl = string()
   .trim()
   .required()
   .max(MAX_URL_LENGTH)

@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import type {
+  ArticlePage,
+  ArticleQuery,
+  IdList,
+  IdSetName,
+  Mark,
+  PageRequest,
+  ServiceArticle,
+} from '../../adapter.ts';
+import {
+  isImageType,
+  lenient,
+  numeric,
+  optionalText,
+  remoteId,
+  secondsTime,
+  text,
+} from '../shared/fields.ts';
+import {
+  collectIds,
+  collectOverlappingIds,
+  OVERLAP_ROW_COUNT,
+  reachesSyncedArticles,
+  type IdPage,
+} from '../shared/paging.ts';
+import { normalizeStreamId, type ReaderApi } from './api.ts';
+
+const LONG_ID_PREFIX = 'tag:google.com,2005:reader/item/';
+const READING_LIST = 'user/-/state/com.google/reading-list';
+const STATES = { read: 'user/-/state/com.google/read', starred: 'user/-/state/com.google/starred' };
+
+const links = lenient(z.array(z.object({ href: optionalText, type: optionalText })));
+const body = lenient(z.object({ content: text }));
+const continuation = z.union([z.literal(''), remoteId]).nullish();
+const itemSchema = z.object({
+  id: z.string().regex(/^tag:google\.com,2005:reader\/item\/[\da-f]+$/i),
+  title: text,
+  author: text,
+  published: lenient(secondsTime),
+  crawlTimeMsec: numeric,
+  timestampUsec: numeric,
+  canonical: links,
+  alternate: links,
+  enclosure: links,
+  summary: body,
+  content: body,
+  origin: z.object({ streamId: z.string() }),
+  categories: z.array(z.string()),
+});
+const itemsSchema = z.object({ items: z.array(itemSchema), continuation });
+const itemRefsSchema = z.object({ itemRefs: z.array(z.object({ id: z.string().min(1) })), continuation });
+
+function toShortId({ dialect }: ReaderApi, longId: string): string {
+  const hex = longId.slice(LONG_ID_PREFIX.length);
+  return dialect.itemIdFormat === 'opaque' ? hex : BigInt.asIntN(64, BigInt(`0x${hex}`)).toString();
+}
+
+function toLongId({ dialect }: ReaderApi, id: string): string {
+  if (dialect.itemIdFormat === 'opaque') return LONG_ID_PREFIX + id;
+  return LONG_ID_PREFIX + BigInt.asUintN(64, BigInt(id)).toString(16).padStart(16, '0');
+}
+
+function toArticle(api: ReaderApi, item: z.infer<typeof itemSchema>): ServiceArticle {
+  const states = item.categories.map(normalizeStreamId);
+  return {
+    id: toShortId(api, item.id),
+    feedId: item.origin.streamId,
+    title: api.restoreEscapes(item.title),
+    url: item.canonical?.[0]?.href ?? item.alternate?.[0]?.href ?? null,
+    author: api.restoreEscapes(item.author),
+    contentHtml: item.content?.content || item.summary?.content || '',
+    imageUrl: item.enclosure?.find(({ type }) => isImageType(type))?.href ?? null,
+    publishedAt: item.published || null,
+    isRead: states.includes(STATES.read),
+    isStarred: states.includes(STATES.starred),
+    // `timestampUsec` is the sort key, so elsewhere it can be the time of publication.
+    sequence: api.dialect.isSortedByArrival ? item.timestampUsec : item.crawlTimeMsec * 1000,
+    arrivedAt: item.crawlTimeMsec,
+  };
+}
+
+function toStreamFilter(query: ArticleQuery): { s: string; xt?: string; it?: string; ot?: number } {
+  switch (query.kind) {
+    case 'unread':
+      return { s: query.feedId ?? READING_LIST, xt: STATES.read };
+    case 'starred':
+      return { s: STATES.starred };
+    case 'read':
+      return { s: READING_LIST, it: STATES.read };
+    case 'new':
+      return { s: READING_LIST, ot: Math.floor(query.afterSequence / 1e6) || undefined };
+  }
+}
+
+export async function listItems(
+  api: ReaderApi,
+  query: ArticleQuery,
+  page: PageRequest,
+): Promise<ArticlePage> {
+  const { streamIdIn, maxItemsPerPage, hasSmallQuota, isSortedByArrival } = api.dialect;
+  const { s: streamId, ...filter } = toStreamFilter(query);
+  const path = streamIdIn === 'path' ? `stream/contents/${encodeURIComponent(streamId)}` : 'stream/contents';
+  const response = await api.read(itemsSchema, path, {
+    ...filter,
+    s: streamIdIn === 'query' ? streamId : undefined,
+    n: hasSmallQuota ? maxItemsPerPage : Math.min(page.size, maxItemsPerPage),
+    c: page.token,
+  });
+  const articles = response.items.map((item) => toArticle(api, item));
+  const isLast = isSortedByArrival && reachesSyncedArticles(query, articles);
+  return { articles, nextToken: isLast ? null : response.continuation || null };
+}
+
+export async function getItems(api: ReaderApi, ids: string[]): Promise<ServiceArticle[]> {
+  const form = { i: ids.map((id) => toLongId(api, id)) };
+  const { items } = await api.read(itemsSchema, 'stream/items/contents', {}, form);
+  return items.map((item) => toArticle(api, item));
+}
+
+export async function listItemIds(api: ReaderApi, set: IdSetName): Promise<IdList> {
+  const { maxIdsPerPage, dropsFirstRow } = api.dialect;
+  let isCapped = false;
+  async function fetchPage(token: string | null): Promise<IdPage> {
+    const query = { ...toStreamFilter({ kind: set }), n: maxIdsPerPage, c: token };
+    const response = await api.read(itemRefsSchema, 'stream/items/ids', query);
+    const ids = response.itemRefs.map(({ id }) => id);
+    isCapped = ids.length >= maxIdsPerPage;
+    if (!response.continuation) return { ids, nextToken: null };
+    return { ids, nextToken: (dropsFirstRow && ids.at(-OVERLAP_ROW_COUNT)) || response.continuation };
+  }
+  const { ids, isComplete } = await (dropsFirstRow ? collectOverlappingIds : collectIds)(fetchPage);
+  return { ids, isComplete: isComplete && !isCapped };
+}
+
+export function markItems(api: ReaderApi, { field, value }: Mark, ids: string[]): Promise<void> {
+  return api.write('edit-tag', { [value ? 'a' : 'r']: STATES[field], i: ids.map((id) => toLongId(api, id)) });
+}

@@ -1,0 +1,34 @@
+import {
+  findDifferingBuckets,
+  type ArticlesResponse,
+  type CompareRequest,
+  type CompareResponse,
+  type SetDifference,
+} from '@riffle/contract';
+import type { IdSetName, ServiceClient } from '../adapter.ts';
+import type { Connection } from './connection.ts';
+import { normalizeArticles } from './normalize.ts';
+
+async function compareSet(client: ServiceClient, set: IdSetName, digest: string): Promise<SetDifference> {
+  const { ids, isComplete, truncatedFeedIds = [] } = await client.listIds(set);
+  return { buckets: findDifferingBuckets(ids, digest), isComplete, truncatedFeedIds };
+}
+
+export async function compareSets({ client }: Connection, request: CompareRequest): Promise<CompareResponse> {
+  if (client.changeFeed?.reportsEveryChange && !request.isFullCheck) return { unread: null, starred: null };
+  const [unread, starred] = await Promise.all([
+    compareSet(client, 'unread', request.unreadDigest),
+    compareSet(client, 'starred', request.starredDigest),
+  ]);
+  return { unread, starred };
+}
+
+/** Fetches the articles that a comparison showed to be missing on the device. */
+export async function fetchArticlesById(
+  { adapter, client }: Connection,
+  ids: string[],
+): Promise<ArticlesResponse> {
+  const validIds = new Set(ids.filter((id) => adapter.articleIdPattern.test(id)));
+  const articles = validIds.size > 0 ? await client.getArticles([...validIds]) : [];
+  return { articles: normalizeArticles(articles.filter(({ id }) => validIds.has(id))) };
+}

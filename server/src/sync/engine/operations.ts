@@ -1,0 +1,129 @@
+import type {
+  FolderRef,
+  Operation,
+  OperationResponse,
+  RemoteFeed,
+  RemoteFolder,
+  RemoteTree,
+} from '@riffle/contract';
+import { getUrlKey } from '@riffle/feeds/urls';
+import { ApiError } from '../../http/apiError.ts';
+import type { Connection } from './connection.ts';
+import { createFolder, deleteFolder, moveFolder, renameFolder, requireEdit } from './folderOperations.ts';
+import { readTree } from './normalize.ts';
+
+const EMPTY_RESPONSE: OperationResponse = { feed: null, folders: [] };
+
+function describeFeed(tree: RemoteTree, feedId: string): OperationResponse {
+  const feed = tree.feeds.find(({ id }) => id === feedId) ?? null;
+  return { feed, folders: tree.folders.filter(({ id }) => feed?.folderIds.includes(id)) };
+}
+
+function describeFolder(folder: RemoteFolder): OperationResponse {
+  return { feed: null, folders: [folder] };
+}
+
+function requireFeed({ service }: Connection, tree: RemoteTree, feedId: string): RemoteFeed {
+  const { feed } = describeFeed(tree, feedId);
+  if (!feed) throw new ApiError('rejected', `You're no longer subscribed to this feed on ${service.name}.`);
+  return feed;
+}
+
+/** A folder may have been renamed or deleted elsewhere since the device queued the operation. */
+async function resolveFolders(
+  connection: Connection,
+  tree: RemoteTree,
+  refs: FolderRef[],
+): Promise<FolderRef[]> {
+  const creation = connection.service.capabilities.createFolder;
+  const folders: FolderRef[] = [];
+  for (const { id, name } of refs) {
+    const existing =
+      tree.folders.find((folder) => folder.id === id) ?? tree.folders.find((folder) => folder.name === name);
+    if (existing) folders.push(existing);
+    else if (creation === 'implicit') folders.push({ id: null, name });
+    else if (creation === 'explicit') folders.push(await createFolder(connection, tree, name, null));
+  }
+  return folders;
+}
+
+async function fileFeed(
+  connection: Connection,
+  tree: RemoteTree,
+  feed: RemoteFeed,
+  folders: FolderRef[],
+): Promise<OperationResponse> {
+  const isFiled =
+    folders.length === feed.folderIds.length &&
+    folders.every(({ id }) => id !== null && feed.folderIds.includes(id));
+  if (isFiled) return describeFeed(tree, feed.id);
+  await requireEdit(connection, 'moveFeed')(feed, folders);
+  return describeFeed(await readTree(connection.client), feed.id);
+}
+
+async function subscribe(
+  connection: Connection,
+  tree: RemoteTree,
+  feedUrl: string,
+  ref: FolderRef | null,
+): Promise<OperationResponse> {
+  const { service, client } = connection;
+  const folders = await resolveFolders(connection, tree, ref ? [ref] : []);
+  const urlKey = getUrlKey(feedUrl);
+  const existing = tree.feeds.find((feed) => getUrlKey(feed.feedUrl) === urlKey);
+  const feedId = existing?.id ?? (await requireEdit(connection, 'subscribe')(feedUrl, folders[0] ?? null));
+  if (feedId === null) return EMPTY_RESPONSE;
+
+  const subscribedTree = existing ? tree : await readTree(client);
+  const response = describeFeed(subscribedTree, feedId);
+  if (!response.feed) throw new ApiError('upstream_error', `${service.name} does not list the new feed yet.`);
+  if (folders.length === 0 || !service.capabilities.moveFeed) return response;
+  return fileFeed(connection, subscribedTree, response.feed, folders);
+}
+
+async function saveArticle(
+  { service, client }: Connection,
+  url: string,
+  title: string,
+): Promise<OperationResponse> {
+  if (!client.saveArticle) throw new ApiError('rejected', `${service.name} can't save articles for later.`);
+  await client.saveArticle(url, title);
+  return EMPTY_RESPONSE;
+}
+
+/** Each edit starts from the service's current tree and changes only what differs, so it can be repeated. */
+export async function applyOperation(
+  connection: Connection,
+  operation: Operation,
+): Promise<OperationResponse> {
+  if (operation.kind === 'saveArticle') return saveArticle(connection, operation.url, operation.title);
+  const tree = await readTree(connection.client);
+  switch (operation.kind) {
+    case 'subscribe':
+      return subscribe(connection, tree, operation.feedUrl, operation.folder);
+    case 'unsubscribe': {
+      const { feed } = describeFeed(tree, operation.feedId);
+      if (feed) await requireEdit(connection, 'unsubscribe')(feed);
+      return EMPTY_RESPONSE;
+    }
+    case 'renameFeed':
+      await requireEdit(connection, 'renameFeed')(
+        requireFeed(connection, tree, operation.feedId),
+        operation.title,
+      );
+      return EMPTY_RESPONSE;
+    case 'moveFeed': {
+      const feed = requireFeed(connection, tree, operation.feedId);
+      return fileFeed(connection, tree, feed, await resolveFolders(connection, tree, operation.folders));
+    }
+    case 'createFolder':
+      return describeFolder(await createFolder(connection, tree, operation.name, operation.parentId));
+    case 'renameFolder':
+      return describeFolder(await renameFolder(connection, tree, operation.folderId, operation.name));
+    case 'moveFolder':
+      return describeFolder(await moveFolder(connection, tree, operation.folderId, operation.parentId));
+    case 'deleteFolder':
+      await deleteFolder(connection, tree, operation.folderId);
+      return EMPTY_RESPONSE;
+  }
+}
