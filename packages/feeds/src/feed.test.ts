@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createRss, FEED_URL, parseDocument, parseRssItem, parseRssItems } from '../test/documents.ts';
 import { looksLikeFeed } from './feed.ts';
-import { MAX_ELEMENT_DEPTH, MAX_FEED_BYTES } from './limits.ts';
+import { MAX_ELEMENT_COUNT, MAX_ELEMENT_DEPTH, MAX_FEED_BYTES, MAX_FEED_ITEMS } from './limits.ts';
 
 const DOCUMENTS = Object.entries({
   'RSS 2.0': `<rss version="2.0"><channel><title>Site</title><link>/</link><image><title>Logo</title></image>
@@ -150,6 +150,13 @@ describe('refusals', () => {
     ['other JSON', '{"error": "gone"}', 'not_a_feed', 'JSON Feed'],
     ['truncated JSON', '{"items": [', 'not_a_feed', 'not valid JSON'],
     ['an oversized body', new Uint8Array(MAX_FEED_BYTES + 1), 'too_large', '20 MB'],
+    [
+      'too many items',
+      JSON.stringify({ title: 'Site', items: Array(MAX_FEED_ITEMS + 1).fill({}) }),
+      'too_large',
+      'items',
+    ],
+    ['too many elements', createRss('<a/>'.repeat(MAX_ELEMENT_COUNT)), 'too_large', 'elements'],
     ['excessive nesting', createRss('<a>'.repeat(MAX_ELEMENT_DEPTH)), 'too_deep', '1000 levels'],
   ])('names the cause for %s', (_input, document, code, cause) => {
     expect(() => parseDocument(document)).toThrow(

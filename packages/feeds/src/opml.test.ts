@@ -53,6 +53,12 @@ describe('parseOpml', () => {
     );
   });
 
+  it('refuses a truncated file', () => {
+    expect(() => parseOpml(Buffer.from(`<opml><body>${FEED}<outl`))).toThrow(
+      expect.objectContaining({ code: 'incomplete_file' }),
+    );
+  });
+
   it('accepts the maximum number of feeds', () => {
     expect(parseOutlines(FEED.repeat(MAX_OPML_FEEDS)).feeds).toHaveLength(MAX_OPML_FEEDS);
   });

@@ -1,4 +1,5 @@
 import { FeedError } from '../errors.ts';
+import { assertItemCount } from '../limits.ts';
 import { resolveHttpUrl } from '../urls.ts';
 import { appendAttachments, createAttachment, findImageUrl, renderImage } from './attachments.ts';
 import { parseDate } from './dates.ts';
@@ -71,11 +72,13 @@ export function readJsonFeed(text: string, feedUrl: string): SourceFeed {
   ) {
     throw new FeedError('not_a_feed', 'The document is JSON, but has no JSON Feed "version" or "items".');
   }
+  const items = readObjects(feed.items);
+  assertItemCount(items.length);
   const author = readAuthor(feed);
   return {
     title: toPlainText(readString(feed.title)),
     siteUrl: readUrl(feed.home_page_url, feedUrl),
     selfUrl: readUrl(feed.feed_url, feedUrl),
-    items: readObjects(feed.items).map((item) => readItem(item, feedUrl, author)),
+    items: items.map((item) => readItem(item, feedUrl, author)),
   };
 }

@@ -5,8 +5,9 @@ import { escapeHtml, extractText } from '../html.ts';
 const MARKUP_EVIDENCE =
   /<\/(?:a|abbr|b|big|cite|code|del|div|em|font|h[1-6]|i|mark|p|s|small|span|strike|strong|sub|sup|tt|u)>|<br ?\/?>|<img\s+\w+=/i;
 
+/** Replaces each run of whitespace and control characters with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\x00-\x1f]+/g, ' ').trim();
 }
 
 /** Converts a field that publishers fill with either plain text or HTML to one line of plain text. */

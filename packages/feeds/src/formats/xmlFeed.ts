@@ -1,4 +1,5 @@
 import { FeedError } from '../errors.ts';
+import { assertItemCount } from '../limits.ts';
 import { resolveHttpUrl } from '../urls.ts';
 import { getAttribute, getBaseUrl, getText, readFirst } from '../xml/content.ts';
 import { findChild, findDescendant, parseXml, type XmlElement } from '../xml/document.ts';
@@ -68,6 +69,7 @@ function collectItems(parent: XmlElement, items: XmlElement[] = []): XmlElement[
 
 function readItems(document: XmlElement, feed: FeedContext, isTruncated: boolean): SourceItem[] {
   const elements = collectItems(document);
+  assertItemCount(elements.length);
   const partial = isTruncated && !elements[elements.length - 1]?.isClosed ? elements.pop() : undefined;
   const items = elements.map((element) => readItem(element, feed));
   if (!partial) return items;

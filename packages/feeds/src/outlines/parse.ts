@@ -35,12 +35,17 @@ function toFeedUrl(address: string): string | null {
   }
 }
 
-/** Parses a subscription list. Throws a `FeedError`: `not_opml`, `too_large` or `too_deep`. */
+/** Parses a subscription list. Throws a `FeedError`: `not_opml`, `incomplete_file`, `too_large` or `too_deep`. */
 export function parseOpml(bytes: Uint8Array): OpmlDocument {
   assertDocumentSize(bytes);
   const xml = parseXml(repairAttributeQuotes(repairXml(decodeFeedText(bytes, null))));
-  if (!findDescendant(xml, ['opml', 'outline'])) {
+  const root = findDescendant(xml, ['opml', 'outline']);
+  if (!root) {
     throw new FeedError('not_opml', 'The document is not OPML: it has no <opml> or <outline> element.');
+  }
+  // Importing part of a list would look like success, and the missing feeds would go unnoticed.
+  if (!root.isClosed && !findDescendant(xml, ['body'])?.isClosed) {
+    throw new FeedError('incomplete_file', 'The OPML file is truncated: it ends before </body>.');
   }
   const feeds: OpmlDocument['feeds'] = [];
   const invalid: OpmlDocument['invalid'] = [];

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { FeedError } from '../errors.ts';
-import { MAX_ELEMENT_DEPTH } from '../limits.ts';
+import { MAX_ELEMENT_COUNT, MAX_ELEMENT_DEPTH } from '../limits.ts';
 import type { Attributes } from '../markup/tags.ts';
 import { NameResolver } from './namespaces.ts';
 
@@ -21,11 +21,16 @@ export function parseXml(source: string): XmlElement {
   const document: XmlElement = { name: '', attributes: {}, children: [], innerXml: source, isClosed: true };
   const openElements: { element: XmlElement; contentStart: number }[] = [];
   const names = new NameResolver();
+  let elementCount = 0;
   const parser: Parser = new Parser(
     {
       onopentag(qualifiedName, attributes) {
         if (openElements.length >= MAX_ELEMENT_DEPTH) {
           throw new FeedError('too_deep', `Elements are nested more than ${MAX_ELEMENT_DEPTH} levels deep.`);
+        }
+        elementCount += 1;
+        if (elementCount > MAX_ELEMENT_COUNT) {
+          throw new FeedError('too_large', `The document has more than ${MAX_ELEMENT_COUNT} elements.`);
         }
         const name = names.resolveName(qualifiedName, attributes);
         const element: XmlElement = { name, attributes, children: [], innerXml: '', isClosed: false };
