@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { useSyncIssueCount } from '@/hooks/useQueue';
 
 export default function SettingsRoute(): ReactNode {
-  return <SettingsScreen issueCount={0} />;
+  return <SettingsScreen issueCount={useSyncIssueCount()} />;
 }
