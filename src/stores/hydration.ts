@@ -1,5 +1,7 @@
 import { useEntitlementStore } from './entitlementStore';
 import { useSettingsStore } from './settingsStore';
+import { useUiStore } from './uiStore';
+import { useViewPreferencesStore } from './viewPreferencesStore';
 import { useSourcesLayoutStore } from './sourcesLayoutStore';
 
 /** Resolves when every persisted store has loaded. */
@@ -8,6 +10,8 @@ export async function waitForHydration(): Promise<void> {
     // One entry per persisted store.
     useEntitlementStore,
     useSettingsStore,
+    useUiStore,
+    useViewPreferencesStore,
     useSourcesLayoutStore,
   ];
   await Promise.all(stores.map((store) => store.hydration));

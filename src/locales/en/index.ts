@@ -2,7 +2,9 @@
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as keyboard } from './keyboard.json';
+export { default as list } from './list.json';
 export { default as management } from './management.json';
+export { default as marking } from './marking.json';
 export { default as mustRead } from './mustRead.json';
 export { default as navigation } from './navigation.json';
 export { default as premium } from './premium.json';

@@ -1,0 +1,47 @@
+import { useId } from 'react';
+import { listBulkMarks, listMarkOptions, type BulkMark, type MarkOption } from '@/db/bulkMarks';
+import { openScope } from '@/db/scopes';
+import type { Scope, Source } from '@/domain/scope';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { useLibraryQuery } from './useLibraryQuery';
+import { useRuntime } from './useRuntime';
+
+export interface MarkTarget {
+  source: Source;
+  query?: string;
+  /** An open list's snapshot. Without one, the source is taken as it stands when the caller mounts. */
+  scope?: Scope;
+}
+
+/** Returns the choices of the "Mark read" sheet and the scope that they apply to, or `undefined` while loading. */
+export function useMarkOptions({
+  source,
+  query = '',
+  scope: listScope,
+}: MarkTarget): { scope: Scope; options: MarkOption[] } | undefined {
+  const { getTime } = useRuntime();
+  const instanceId = useId();
+  const blockedDomains = useSettingsStore((state) => state.blockedDomains);
+
+  const { data: scope = listScope } = useLibraryQuery({
+    queryKey: ['markScope', instanceId],
+    topics: [],
+    gcTime: 0,
+    enabled: !listScope,
+    read: (db) =>
+      openScope(db, { source, query, filter: 'unread', order: 'newest' }, { now: getTime(), blockedDomains }),
+  });
+  const { data: options } = useLibraryQuery({
+    queryKey: ['markOptions', instanceId],
+    topics: ['articles', 'tree'],
+    gcTime: 0,
+    enabled: scope !== undefined,
+    read: async (db) => (scope ? listMarkOptions(db, scope, getTime()) : []),
+  });
+  return scope && options && { scope, options };
+}
+
+/** Returns the recent bulk marks, newest first, or `undefined` while loading. */
+export function useMarkHistory(): BulkMark[] | undefined {
+  return useLibraryQuery({ queryKey: ['bulkMarks'], topics: ['articles'], read: listBulkMarks }).data;
+}

@@ -1,0 +1,84 @@
+import { AppState } from 'react-native';
+import { listAccounts } from '@/db/accounts';
+import { getArticleSummary } from '@/db/articleLists';
+import type { Database } from '@/db/schema';
+import { hasSource } from '@/db/sourceExistence';
+import {
+  hasListRoute,
+  hasReaderRoute,
+  LIST_PATH,
+  READER_PATH,
+  recordRoute,
+  type SavedRoute,
+} from '@/domain/savedRoutes';
+import type { ArticlePosition, Scope, Source } from '@/domain/scope';
+import { getSourceKey, parseSourceKey } from '@/domain/sourceKey';
+import { saveUiState, useUiStore } from '@/stores/uiStore';
+
+export interface SuspendedList {
+  scope: Scope;
+  position: ArticlePosition | null;
+}
+
+/** The list that was open when the app last quit, until that list mounts again. */
+let suspendedList: SuspendedList | null = null;
+
+async function canRestoreRoute(db: Database, { pathname, params }: SavedRoute): Promise<boolean> {
+  if (pathname === LIST_PATH) {
+    const source = parseSourceKey(params?.source ?? 'all');
+    return source !== null && hasSource(db, source);
+  }
+  if (pathname === READER_PATH) {
+    const { reading } = useUiStore.getState();
+    return reading !== null && (await getArticleSummary(db, reading.articleId)) !== null;
+  }
+  return true;
+}
+
+async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
+  const { routes } = useUiStore.getState();
+  if (routes.length === 0) return (await listAccounts(db)).length === 0 ? [{ pathname: '/accounts' }] : [];
+  const results = await Promise.all(routes.map((route) => canRestoreRoute(db, route)));
+  return results.includes(false) ? routes.slice(0, results.indexOf(false)) : routes;
+}
+
+/** Saves `routes`, and drops the state of screens that are no longer among them. */
+function saveRoutes(routes: SavedRoute[]): void {
+  const isReading = hasReaderRoute(routes);
+  saveUiState({
+    routes,
+    ...(!isReading && !hasListRoute(routes) && { scope: null, listPosition: null, reading: null }),
+  });
+}
+
+/** Cuts the saved state down to what the library still holds. Call it once, before the routes mount. */
+export async function prepareRestoration(db: Database): Promise<void> {
+  saveRoutes(await listRestorableRoutes(db));
+  const { routes, scope, listPosition } = useUiStore.getState();
+  // A list left at its top has no position to lose, so it opens with the latest articles.
+  const hasPosition = listPosition !== null || hasReaderRoute(routes);
+  suspendedList = scope && hasPosition ? { scope, position: listPosition } : null;
+  // The app switcher makes the app inactive before it can be force-quit.
+  AppState.addEventListener('change', () => saveUiState());
+}
+
+export function saveVisitedRoute(route: SavedRoute): void {
+  saveRoutes(recordRoute(useUiStore.getState().routes, route));
+}
+
+/** Forgets the saved screens, for a launch by an inbound link. */
+export function discardSavedRoutes(): void {
+  const isScopeSuspended = useUiStore.getState().scope === suspendedList?.scope;
+  saveUiState({ routes: [], ...(isScopeSuspended && { scope: null, listPosition: null }) });
+  suspendedList = null;
+}
+
+export function findSuspendedList(source: Source): SuspendedList | null {
+  return suspendedList && getSourceKey(suspendedList.scope.source) === getSourceKey(source)
+    ? suspendedList
+    : null;
+}
+
+export function clearSuspendedList(): void {
+  suspendedList = null;
+}
