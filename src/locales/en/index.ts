@@ -1,5 +1,7 @@
 // One namespace per area, in alphabetical order.
+export { default as actions } from './actions.json';
 export { default as common } from './common.json';
+export { default as email } from './email.json';
 export { default as errors } from './errors.json';
 export { default as keyboard } from './keyboard.json';
 export { default as list } from './list.json';
@@ -9,4 +11,6 @@ export { default as mustRead } from './mustRead.json';
 export { default as navigation } from './navigation.json';
 export { default as premium } from './premium.json';
 export { default as privacy } from './privacy.json';
+export { default as reader } from './reader.json';
 export { default as settings } from './settings.json';
+export { default as share } from './share.json';

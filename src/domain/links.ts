@@ -1,0 +1,12 @@
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
+
+export function isContactUrl(url: string): boolean {
+  return /^(?:mailto|tel):/i.test(url);
+}
+
+/** Returns the path of a hand-off link. It names the article by URL, because ids differ between devices. */
+export function buildHandOffPath(articleUrl: string): string {
+  return `article?url=${encodeURIComponent(articleUrl)}`;
+}
