@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OnboardingNavigator } from '@/components/accounts/OnboardingNavigator';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { GlobalCommands } from '@/components/navigation/GlobalCommands';
 import { RootStack } from '@/components/navigation/RootStack';
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <RootStack />
       <GlobalCommands />
+      <OnboardingNavigator />
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import { toFailure } from '@/domain/failures';
 import '@/locales';
 import { setAppOptions, type AppOptions } from '@/services/appOptions';
 import { watchEntitlement } from '@/services/entitlement';
+import { completeOAuthPopup } from '@/services/oauthPopup';
 import { watchSystemAccessibility } from '@/stores/systemAccessibilityStore';
 import { App } from './App';
 import { getRuntime } from './runtime';
@@ -23,6 +24,8 @@ async function prepareApp(): Promise<void> {
 }
 
 export function startApp(options: AppOptions): void {
+  // An OAuth popup must not start the runtime: its opener holds the database lock.
+  if (completeOAuthPopup()) return;
   void preventAutoHideAsync();
   setAppOptions(options);
   void prepareApp();

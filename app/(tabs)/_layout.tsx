@@ -2,13 +2,13 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TabScene } from '@/components/navigation/TabScene';
-import { useAccounts } from '@/hooks/useAccounts';
+import { useFeedAccounts } from '@/hooks/useAccounts';
 import { useSyncIssueCount } from '@/hooks/useQueue';
 import { useUnreadCounts } from '@/hooks/useUnreadCounts';
 
 /** A component of its own, so that a changing count does not re-render the navigator. */
 function ConnectedTabBar(props: BottomTabBarProps): ReactNode {
-  const hasAccount = Boolean(useAccounts()?.length);
+  const hasAccount = Boolean(useFeedAccounts()?.length);
   const mustReadCount = useUnreadCounts()?.bySmartView.mustRead ?? 0;
   const issueCount = useSyncIssueCount();
   return <TabBar {...props} hasAccount={hasAccount} mustReadCount={mustReadCount} issueCount={issueCount} />;

@@ -1,5 +1,6 @@
 import { useEmailStore } from './emailStore';
 import { useEntitlementStore } from './entitlementStore';
+import { usePendingLinksStore } from './pendingLinksStore';
 import { useSettingsStore } from './settingsStore';
 import { useUiStore } from './uiStore';
 import { useViewPreferencesStore } from './viewPreferencesStore';
@@ -12,6 +13,7 @@ export async function waitForHydration(): Promise<void> {
     // One entry per persisted store.
     useEmailStore,
     useEntitlementStore,
+    usePendingLinksStore,
     useSettingsStore,
     useUiStore,
     useViewPreferencesStore,

@@ -1,4 +1,5 @@
 // One namespace per area, in alphabetical order.
+export { default as accounts } from './accounts.json';
 export { default as actions } from './actions.json';
 export { default as common } from './common.json';
 export { default as email } from './email.json';
@@ -11,6 +12,8 @@ export { default as mustRead } from './mustRead.json';
 export { default as navigation } from './navigation.json';
 export { default as premium } from './premium.json';
 export { default as privacy } from './privacy.json';
+export { default as queue } from './queue.json';
 export { default as reader } from './reader.json';
 export { default as settings } from './settings.json';
 export { default as share } from './share.json';
+export { default as subscribe } from './subscribe.json';
