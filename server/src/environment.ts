@@ -52,6 +52,7 @@ const environmentSchema = object({
   PORT: unsignedInteger.max(65_535).default(3000),
   RIFFLE_HOST: string(),
   RIFFLE_WEB_ROOT: string(),
+  RIFFLE_WEBSITE_URL: string().matches(/^https:\/\/\S+$/, 'RIFFLE_WEBSITE_URL must be an https URL'),
   RIFFLE_ALLOWED_ORIGINS: buildListSchema(
     'an http or https origin',
     (entry) => /^https?:\/\/[^*]+$/i.test(entry) && URL.canParse(entry),
@@ -101,6 +102,6 @@ export function readServerOptions(environment: Environment): ServerOptions {
     trustedProxies: settings.RIFFLE_TRUSTED_PROXIES,
     rateLimits: Object.fromEntries(rateLimits.map(([name, limit]) => [name, Number(limit)])),
     mediaCacheBytes: settings.RIFFLE_MEDIA_CACHE_MB && settings.RIFFLE_MEDIA_CACHE_MB * 1024 * 1024,
-    services: { oauthClients: readOAuthClients(trimmed) },
+    services: { oauthClients: readOAuthClients(trimmed), websiteUrl: settings.RIFFLE_WEBSITE_URL },
   };
 }
