@@ -1,6 +1,7 @@
 import type { RawBuilder } from 'kysely';
 
 import { getCutoffTime, MARK_AGES, type MarkSelection, type Scope } from '@/domain/scope';
+import { DAY_MS } from '@/domain/time';
 
 import { countArticlesWhere } from './articleCounts';
 import { sql } from './kysely';
@@ -10,6 +11,7 @@ import { buildNotReturnedCondition, buildPositionCondition, buildScopeCondition 
 import { parseJson, runInTransaction, toJson, toSqlList } from './sqlHelpers';
 
 const HISTORY_LENGTH = 20;
+const HISTORY_LIFETIME_MS = 7 * DAY_MS;
 
 export interface BulkMarkRequest {
   scope: Scope;
@@ -144,4 +146,11 @@ export async function listBulkMarks(db: Database): Promise<BulkMark[]> {
     .orderBy('revision', 'desc')
     .execute();
   return rows.map((row) => ({ ...row, selection: parseJson(row.selection), isUndone: row.isUndone === 1 }));
+}
+
+export async function deleteExpiredBulkMarks(db: Database, now: number): Promise<void> {
+  await db
+    .deleteFrom('bulkMarks')
+    .where('createdAt', '<=', now - HISTORY_LIFETIME_MS)
+    .execute();
 }

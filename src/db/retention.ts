@@ -2,6 +2,7 @@ import { HOT_LINK_WINDOW_MS } from '@/domain/hotLinks';
 import { DAY_MS } from '@/domain/time';
 
 import { deleteArticles } from './articleStorage';
+import { deleteExpiredBulkMarks } from './bulkMarks';
 import { sql } from './kysely';
 import { deleteExpiredReceipts } from './resetReceipts';
 import type { Database } from './schema';
@@ -18,6 +19,7 @@ function pruneBatch(db: Database, arrivedBefore: number, afterId: number): Promi
       .where('id', '>', afterId)
       .where('arrivedAt', '<', arrivedBefore)
       .where((eb) => eb.and({ isRead: 1, isStarred: 0, readChangeId: null, starChangeId: null }))
+      .where('readRevision', 'not in', tx.selectFrom('bulkMarks').select('revision'))
       .orderBy('id')
       .limit(PRUNE_BATCH_SIZE)
       .execute();
@@ -33,9 +35,13 @@ function pruneBatch(db: Database, arrivedBefore: number, afterId: number): Promi
   });
 }
 
-/** Deletes read articles `retentionDays` after their arrival (`null`: never). Starred and queued ones stay. */
+/**
+ * Deletes read articles `retentionDays` after their arrival (`null`: never).
+ * Starred and queued ones stay, and so do those that an undo or a restore could still make unread.
+ */
 export async function pruneLibrary(db: Database, retentionDays: number | null, now: number): Promise<void> {
   await deleteExpiredReceipts(db, now);
+  await deleteExpiredBulkMarks(db, now);
   await sql`
     delete from articleLinks
     where (select publishedAt from articles where id = articleId) < ${now - 2 * HOT_LINK_WINDOW_MS}
