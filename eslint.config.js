@@ -33,7 +33,10 @@ const importZones = [
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'public/sqlite', 'dev/public', 'test-results', '**/expo-env.d.ts']),
-  expoConfig,
+  // Expo's TypeScript settings do not cover .mts files.
+  expoConfig.map((config) =>
+    config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+  ),
   {
     settings: {
       'import/resolver': {

@@ -15,6 +15,7 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     actionTimeout: 20_000,
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

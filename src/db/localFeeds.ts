@@ -35,11 +35,11 @@ export async function isFeedSubscribed(db: Database, id: number): Promise<boolea
 export function listFeedArticleKeys(
   db: Database,
   feedId: number,
-): Promise<{ remoteId: string; link: string | null; title: string }[]> {
+): Promise<{ remoteId: string; link: string | null; title: string; publishedAt: number }[]> {
   return db
     .selectFrom('articles')
     .innerJoin('articleDetails', 'articleId', 'id')
-    .select(['remoteId', 'url as link', 'title'])
+    .select(['remoteId', 'url as link', 'title', 'publishedAt'])
     .where('feedId', '=', feedId)
     .execute();
 }

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { addLocalAccount } from '@/sync/accounts';
+import { openMemoryDriver } from '../../test/library/memoryDriver';
+import { listAccounts } from './accounts';
+import { openDatabase } from './database';
+import { migrateDatabase } from './migrations';
+
+const FIRST_MIGRATION = ['create table notes (text)', "insert into notes values ('kept')"];
+
+test('a later migration keeps the rows of an earlier version', async () => {
+  const driver = await openMemoryDriver();
+  await migrateDatabase(driver, [FIRST_MIGRATION]);
+
+  await migrateDatabase(driver, [FIRST_MIGRATION, ['alter table notes add author']]);
+
+  expect((await driver.query('select * from notes', [])).rows).toEqual([{ text: 'kept', author: null }]);
+});
+
+test('a failing migration changes nothing', async () => {
+  const driver = await openMemoryDriver();
+
+  await expect(migrateDatabase(driver, [FIRST_MIGRATION, ['delete from notes', 'invalid']])).rejects.toThrow(
+    'syntax',
+  );
+
+  expect((await driver.query('select * from notes', [])).rows).toEqual([{ text: 'kept' }]);
+});
+
+test('a database from a newer build is refused', async () => {
+  const driver = await openMemoryDriver();
+  await driver.query('pragma user_version = 999', []);
+
+  await expect(openDatabase(driver)).rejects.toThrow('version 999');
+});
+
+test("a rollback does not undo another caller's write", async () => {
+  const db = await openDatabase(await openMemoryDriver());
+  const failingTransaction = db.transaction().execute(async () => {
+    await new Promise((resolve) => setImmediate(resolve));
+    throw new Error('Rolled back.');
+  });
+
+  await Promise.allSettled([failingTransaction, addLocalAccount({ db })]);
+
+  expect(await listAccounts(db)).toHaveLength(1);
+});
