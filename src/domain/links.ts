@@ -1,3 +1,5 @@
+import { resolveHttpUrl } from '@riffle/feeds/urls';
+
 export function isWebUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
 }
@@ -8,5 +10,10 @@ export function isContactUrl(url: string): boolean {
 
 /** Returns the path of a hand-off link. It names the article by URL, because ids differ between devices. */
 export function buildHandOffPath(articleUrl: string): string {
-  return `article?url=${encodeURIComponent(articleUrl)}`;
+  return `article/link?url=${encodeURIComponent(articleUrl)}`;
+}
+
+export function canFramePage(url: string, appOrigin: string): boolean {
+  const pageUrl = resolveHttpUrl(url);
+  return pageUrl !== null && new URL(pageUrl).origin !== appOrigin;
 }

@@ -29,6 +29,8 @@ export function RootStack(): ReactNode {
       <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="subscribe" options={SHEET_ROUTE_OPTIONS} />
+        {/* A swipe from anywhere but the edge goes to the previous article. */}
+        <Stack.Screen name="article/[id]" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
     </ThemeProvider>
   );
