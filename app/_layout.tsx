@@ -3,6 +3,7 @@ import { OnboardingNavigator } from '@/components/accounts/OnboardingNavigator';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { GlobalCommands } from '@/components/navigation/GlobalCommands';
 import { RootStack } from '@/components/navigation/RootStack';
+import { StateRestoration } from '@/components/navigation/StateRestoration';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <RootStack />
       <GlobalCommands />
+      <StateRestoration />
       <OnboardingNavigator />
     </AppProviders>
   );

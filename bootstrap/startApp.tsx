@@ -5,6 +5,7 @@ import '@/locales';
 import { setAppOptions, type AppOptions } from '@/services/appOptions';
 import { watchEntitlement } from '@/services/entitlement';
 import { completeOAuthPopup } from '@/services/oauthPopup';
+import { prepareRestoration } from '@/services/restoration';
 import { watchSystemAccessibility } from '@/stores/systemAccessibilityStore';
 import { App } from './App';
 import { getRuntime } from './runtime';
@@ -15,6 +16,7 @@ import { watchSyncTriggers } from './syncTriggers';
 async function prepareApp(): Promise<void> {
   try {
     const [runtime] = await Promise.all([getRuntime(), watchSystemAccessibility()]);
+    await prepareRestoration(runtime.db);
     watchEntitlement();
     watchSyncTriggers(runtime);
     useStartupStore.setState({ status: 'ready', runtime }, true);

@@ -6,12 +6,15 @@ import {
   type BulkMarkRequest,
   type BulkMarkResult,
 } from '@/db/bulkMarks';
-import type { MarkSelection, Scope } from '@/domain/scope';
+import type { MarkSelection, Scope, Source } from '@/domain/scope';
+import { showErrorToast } from '@/services/errorToast';
 import { playHaptic } from '@/services/haptics';
+import { openUnreadScope } from '@/services/scopes';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { showToast, type ToastOptions } from '@/stores/toastStore';
 import { useLibraryMutation } from './useLibraryMutation';
-import type { SourceDetails } from './useSourceDetails';
+import { useRuntime } from './useRuntime';
+import { formatScopeTitle, useSourceLookup, type SourceDetails } from './useSourceDetails';
 
 interface UndoRequest {
   /** Defaults to the latest bulk mark that has not been undone. */
@@ -36,18 +39,17 @@ export function useUndoBulkMark(): (request?: UndoRequest) => void {
   return (request = {}) => mutate(request);
 }
 
+type MarkRequest = BulkMarkRequest & { details: SourceDetails };
+
 /** Returns a function that marks part of a scope read, and reports the result in a toast with Undo. */
-export function useBulkMark({
-  title,
-  protectsMustRead,
-  isReadLater,
-}: SourceDetails): (scope: Scope, selection: MarkSelection) => void {
+export function useBulkMark(): (scope: Scope, selection: MarkSelection) => void {
   const { t } = useTranslation(['marking', 'common']);
+  const getSourceDetails = useSourceLookup();
   const undoMark = useUndoBulkMark();
 
   const { mutate } = useLibraryMutation({
     topics: ['articles', 'queue'],
-    write: ({ db, getTime }, request: BulkMarkRequest) => markScopeRead(db, request, getTime()),
+    write: ({ db, getTime }, request: MarkRequest) => markScopeRead(db, request, getTime()),
     onSuccess(result, request) {
       playHaptic('success');
       showToast(buildToast(result, request));
@@ -56,8 +58,9 @@ export function useBulkMark({
 
   function buildToast(
     { revision, articleCount: count, mustReadCount }: BulkMarkResult,
-    request: BulkMarkRequest,
+    request: MarkRequest,
   ): ToastOptions {
+    const { protectsMustRead, isReadLater } = request.details;
     const undoActions = count > 0 ? [{ label: t('common:undo'), onPress: () => undoMark({ revision }) }] : [];
     if (!protectsMustRead || mustReadCount === 0) {
       return { message: t(isReadLater ? 'toast.archived' : 'toast.marked', { count }), actions: undoActions };
@@ -72,6 +75,8 @@ export function useBulkMark({
         ],
       };
     }
+    if (mustReadCount === count)
+      return { message: t('toast.markedMustRead', { count }), actions: undoActions };
     const keepMustRead = (): void => undoMark({ revision, isMustReadOnly: true });
     return {
       message: t('toast.markedWithMustRead', { count, mustReadCount }),
@@ -80,13 +85,24 @@ export function useBulkMark({
   }
 
   return (scope, selection) => {
+    const details = getSourceDetails(scope.source);
     // Above and below are exact, whatever the switch says.
-    const canKeepMustRead = protectsMustRead && !('position' in selection);
+    const canKeepMustRead = details.protectsMustRead && !('position' in selection);
     mutate({
       scope,
       selection,
+      details,
       keepsMustReadUnread: canKeepMustRead && useSettingsStore.getState().keepMustReadUnread,
-      scopeTitle: scope.query === '' ? title : t('searchTitle', { query: scope.query, title }),
+      scopeTitle: formatScopeTitle(details.title, scope.query),
     });
+  };
+}
+
+/** Returns a function that marks a whole source read, as it stands now. */
+export function useMarkSourceRead(): (source: Source, query?: string) => void {
+  const runtime = useRuntime();
+  const markRead = useBulkMark();
+  return (source, query = '') => {
+    openUnreadScope(runtime, source, query).then((scope) => markRead(scope, { kind: 'all' }), showErrorToast);
   };
 }

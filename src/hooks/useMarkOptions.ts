@@ -1,8 +1,7 @@
 import { useId } from 'react';
 import { listBulkMarks, listMarkOptions, type BulkMark, type MarkOption } from '@/db/bulkMarks';
-import { openScope } from '@/db/scopes';
 import type { Scope, Source } from '@/domain/scope';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { openUnreadScope } from '@/services/scopes';
 import { useLibraryQuery } from './useLibraryQuery';
 import { useRuntime } from './useRuntime';
 
@@ -19,24 +18,22 @@ export function useMarkOptions({
   query = '',
   scope: listScope,
 }: MarkTarget): { scope: Scope; options: MarkOption[] } | undefined {
-  const { getTime } = useRuntime();
+  const runtime = useRuntime();
   const instanceId = useId();
-  const blockedDomains = useSettingsStore((state) => state.blockedDomains);
 
   const { data: scope = listScope } = useLibraryQuery({
     queryKey: ['markScope', instanceId],
     topics: [],
     gcTime: 0,
     enabled: !listScope,
-    read: (db) =>
-      openScope(db, { source, query, filter: 'unread', order: 'newest' }, { now: getTime(), blockedDomains }),
+    read: () => openUnreadScope(runtime, source, query),
   });
   const { data: options } = useLibraryQuery({
     queryKey: ['markOptions', instanceId],
     topics: ['articles', 'tree'],
     gcTime: 0,
     enabled: scope !== undefined,
-    read: async (db) => (scope ? listMarkOptions(db, scope, getTime()) : []),
+    read: async (db) => (scope ? listMarkOptions(db, scope, runtime.getTime()) : []),
   });
   return scope && options && { scope, options };
 }

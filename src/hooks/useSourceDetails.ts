@@ -48,19 +48,29 @@ function findSource(source: Source, { feeds, folders }: Tree, accounts: Account[
   }
 }
 
-export function useSourceDetails(source: Source): SourceDetails {
+export function useSourceLookup(): (source: Source) => SourceDetails {
   const tree = useTree();
   const accounts = useAccounts();
-  const record = findSource(source, tree ?? { feeds: [], folders: [] }, accounts ?? []);
-  const account = accounts?.find(({ id }) => id === record?.accountId);
-  return {
-    ...(record ?? { title: '', protectsMustRead: false }),
-    isMissing: tree !== undefined && accounts !== undefined && record === undefined,
-    isReadLater: account !== undefined && isReadLaterService(account.service),
+  return (source) => {
+    const record = findSource(source, tree ?? { feeds: [], folders: [] }, accounts ?? []);
+    const account = accounts?.find(({ id }) => id === record?.accountId);
+    return {
+      ...(record ?? { title: '', protectsMustRead: false }),
+      isMissing: tree !== undefined && accounts !== undefined && record === undefined,
+      isReadLater: account !== undefined && isReadLaterService(account.service),
+    };
   };
+}
+
+export function useSourceDetails(source: Source): SourceDetails {
+  return useSourceLookup()(source);
 }
 
 /** Returns an empty string while loading, and for a source that no longer exists. */
 export function useSourceTitle(source: Source): string {
   return useSourceDetails(source).title;
+}
+
+export function formatScopeTitle(title: string, query = ''): string {
+  return query === '' ? title : i18n.t('marking:searchTitle', { query, title });
 }

@@ -3,17 +3,11 @@ import { listAccounts } from '@/db/accounts';
 import { getArticleSummary } from '@/db/articleLists';
 import type { Database } from '@/db/schema';
 import { hasSource } from '@/db/sourceExistence';
-import {
-  hasListRoute,
-  hasReaderRoute,
-  LIST_PATH,
-  READER_PATH,
-  recordRoute,
-  type SavedRoute,
-} from '@/domain/savedRoutes';
+import { hasListRoute, isReaderRoute, LIST_PATH, recordRoute, type SavedRoute } from '@/domain/savedRoutes';
 import type { ArticlePosition, Scope, Source } from '@/domain/scope';
-import { getSourceKey, parseSourceKey } from '@/domain/sourceKey';
+import { getSourceKey } from '@/domain/sourceKey';
 import { saveUiState, useUiStore } from '@/stores/uiStore';
+import { parseListParams } from './openList';
 
 export interface SuspendedList {
   scope: Scope;
@@ -23,12 +17,12 @@ export interface SuspendedList {
 /** The list that was open when the app last quit, until that list mounts again. */
 let suspendedList: SuspendedList | null = null;
 
-async function canRestoreRoute(db: Database, { pathname, params }: SavedRoute): Promise<boolean> {
-  if (pathname === LIST_PATH) {
-    const source = parseSourceKey(params?.source ?? 'all');
-    return source !== null && hasSource(db, source);
+async function canRestoreRoute(db: Database, route: SavedRoute): Promise<boolean> {
+  if (route.pathname === LIST_PATH) {
+    const target = parseListParams(route.params ?? {});
+    return target !== null && hasSource(db, target.source);
   }
-  if (pathname === READER_PATH) {
+  if (isReaderRoute(route)) {
     const { reading } = useUiStore.getState();
     return reading !== null && (await getArticleSummary(db, reading.articleId)) !== null;
   }
@@ -44,7 +38,7 @@ async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
 
 /** Saves `routes`, and drops the state of screens that are no longer among them. */
 function saveRoutes(routes: SavedRoute[]): void {
-  const isReading = hasReaderRoute(routes);
+  const isReading = routes.some(isReaderRoute);
   saveUiState({
     routes,
     ...(!isReading && !hasListRoute(routes) && { scope: null, listPosition: null, reading: null }),
@@ -56,7 +50,7 @@ export async function prepareRestoration(db: Database): Promise<void> {
   saveRoutes(await listRestorableRoutes(db));
   const { routes, scope, listPosition } = useUiStore.getState();
   // A list left at its top has no position to lose, so it opens with the latest articles.
-  const hasPosition = listPosition !== null || hasReaderRoute(routes);
+  const hasPosition = listPosition !== null || routes.some(isReaderRoute);
   suspendedList = scope && hasPosition ? { scope, position: listPosition } : null;
   // The app switcher makes the app inactive before it can be force-quit.
   AppState.addEventListener('change', () => saveUiState());

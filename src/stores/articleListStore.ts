@@ -1,20 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 import { listArticles } from '@/db/articleLists';
-import type { Database } from '@/db/schema';
-import { openScope } from '@/db/scopes';
 import { countUnindexedArticles } from '@/db/searchIndex';
 import type { ArticleState, ArticleSummary } from '@/domain/articles';
 import { indexById } from '@/domain/collections';
 import { isListedBefore } from '@/domain/listView';
 import type { ArticlePosition, Scope, View } from '@/domain/scope';
-import { useSettingsStore } from './settingsStore';
+import { openViewScope, type Library } from '@/services/scopes';
 
 const PAGE_SIZE = { first: 40, next: 120, seek: 500 };
 
-export interface ListCursor {
+interface ListCursor {
   articleId: number;
-  /** A key put the cursor here, so its row takes focus and draws a ring. */
+  /** A key put the cursor here, so its row is highlighted. */
   isVisible: boolean;
+  /** The row has yet to take focus. */
+  needsFocus: boolean;
 }
 
 interface ListContent {
@@ -30,6 +30,8 @@ interface ListContent {
   /** The row that the list starts at. */
   initialIndex: number;
   cursor: ListCursor | null;
+  /** Articles that the user has marked unread here, which mark-on-scroll leaves alone. */
+  keptUnreadIds: number[];
 }
 
 interface ArticleListState extends ListContent {
@@ -54,7 +56,8 @@ function mergeState(article: ArticleSummary, state: ArticleState = article): Art
   return isUnchanged ? article : { ...article, ...state };
 }
 
-export function createArticleListStore(db: Database, getTime: () => number): ArticleListStore {
+export function createArticleListStore(library: Library): ArticleListStore {
+  const { db } = library;
   let latestGeneration = 0;
 
   return createStore<ArticleListState>((set, get) => {
@@ -92,11 +95,11 @@ export function createArticleListStore(db: Database, getTime: () => number): Art
       isPartialSearch: false,
       initialIndex: 0,
       cursor: null,
+      keptUnreadIds: [],
 
       async openView(view) {
         const generation = ++latestGeneration;
-        const { blockedDomains } = useSettingsStore.getState();
-        await loadScope(await openScope(db, view, { now: getTime(), blockedDomains }), generation, null);
+        await loadScope(await openViewScope(library, view), generation, null);
       },
 
       resumeScope: (scope, position) => loadScope(scope, ++latestGeneration, position),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MARK_AGES } from '@/domain/scope';
 import { useBulkMark } from '@/hooks/useBulkMark';
 import { useMarkOptions, type MarkTarget } from '@/hooks/useMarkOptions';
-import { useSourceDetails, type SourceDetails } from '@/hooks/useSourceDetails';
+import { formatScopeTitle, useSourceDetails, type SourceDetails } from '@/hooks/useSourceDetails';
 import { formatNumber } from '@/locales/format';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { RowGroup } from '../primitives/RowGroup';
@@ -22,7 +22,7 @@ interface MarkChoicesProps {
 function MarkChoices({ target, details, onClose }: MarkChoicesProps): ReactNode {
   const { t } = useTranslation('marking');
   const choices = useMarkOptions(target);
-  const markRead = useBulkMark(details);
+  const markRead = useBulkMark();
   const closeThenRun = useCloseThenRun(onClose);
   const isSwitchOn = useSettingsStore((state) => state.keepMustReadUnread);
   const protectedCount = details.protectsMustRead ? (choices?.options[0]?.mustReadCount ?? 0) : 0;
@@ -70,13 +70,12 @@ interface MarkReadSheetProps extends MarkTarget {
 export function MarkReadSheet({ visible, onClose, ...target }: MarkReadSheetProps): ReactNode {
   const { t } = useTranslation('marking');
   const details = useSourceDetails(target.source);
-  const query = target.scope?.query ?? target.query;
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
       title={t(details.isReadLater ? 'archiveTitle' : 'title')}
-      subtitle={query ? t('searchTitle', { query, title: details.title }) : details.title}
+      subtitle={formatScopeTitle(details.title, target.scope?.query ?? target.query)}
       testID="mark-read-sheet"
     >
       <MarkChoices target={target} details={details} onClose={onClose} />

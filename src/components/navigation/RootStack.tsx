@@ -28,6 +28,8 @@ export function RootStack(): ReactNode {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
         <Stack.Screen name="(tabs)" />
+        {/* iOS 26 goes back on a right-swipe anywhere, which would take the rows' own swipe. */}
+        <Stack.Screen name="list" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="subscribe" options={SHEET_ROUTE_OPTIONS} />
         {/* A swipe from anywhere but the edge goes to the previous article. */}
         <Stack.Screen name="article/[id]" options={{ fullScreenGestureEnabled: false }} />

@@ -2,23 +2,12 @@ import type { ReactNode } from 'react';
 import { Pressable as NativePressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { playHaptic } from '@/services/haptics';
-import { RADIUS, SPACE, TONES, useTheme, type Tone } from '@/theme';
-import { Icon, type IconName } from '../primitives/Icon';
-import { Pressable } from '../primitives/Pressable';
-import { Text } from '../primitives/Text';
+import { RADIUS, SPACE } from '@/theme';
+import { ActionTile, type TileAction } from './ActionTile';
 import { closeSwipeRow } from './swipeStore';
 import { useSwipeGesture } from './useSwipeGesture';
 
-export interface SwipeAction {
-  label: string;
-  /** The visible text, where it is shorter than `label`. */
-  title?: string;
-  icon: IconName;
-  tone?: Tone;
-  onPress(): void;
-  testID?: string;
-}
+export type SwipeAction = TileAction;
 
 interface SwipeRowProps {
   /** Identifies the item. The row closes when a recycled cell receives another. */
@@ -29,28 +18,6 @@ interface SwipeRowProps {
   radius?: number;
   /** Needs an opaque background. */
   children: ReactNode;
-}
-
-function ActionButton({ action, radius }: { action: SwipeAction; radius: number }): ReactNode {
-  const { colors } = useTheme();
-  const { foreground, background } = TONES[action.tone ?? 'accent'];
-  return (
-    <Pressable
-      label={action.label}
-      testID={action.testID}
-      style={[styles.action, { backgroundColor: colors[background], borderRadius: radius || RADIUS.tile }]}
-      onPress={() => {
-        playHaptic('selection');
-        closeSwipeRow();
-        action.onPress();
-      }}
-    >
-      <Icon name={action.icon} color={foreground} />
-      <Text variant="badge" color={foreground} align="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {action.title ?? action.label}
-      </Text>
-    </Pressable>
-  );
 }
 
 /** Reveals `actions` on a right-swipe. Callers also offer them in a menu and as screen reader actions. */
@@ -66,7 +33,15 @@ export function SwipeRow({ id, actions, radius = 0, children }: SwipeRowProps): 
             style={[styles.actions, radius === 0 && styles.inset]}
           >
             {(typeof actions === 'function' ? actions() : actions).map((action, index) => (
-              <ActionButton key={index} action={action} radius={radius} />
+              <ActionTile
+                key={index}
+                {...action}
+                style={[styles.action, { borderRadius: radius || RADIUS.tile }]}
+                onPress={() => {
+                  closeSwipeRow();
+                  action.onPress();
+                }}
+              />
             ))}
           </View>
         )}
@@ -99,5 +74,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
   },
   inset: { paddingVertical: SPACE.xxs, paddingLeft: SPACE.xs },
-  action: { width: 72, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
+  action: { width: 72, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ export { default as actions } from './actions.json';
 export { default as common } from './common.json';
 export { default as email } from './email.json';
 export { default as errors } from './errors.json';
+export { default as hotLinks } from './hotLinks.json';
 export { default as keyboard } from './keyboard.json';
 export { default as list } from './list.json';
 export { default as management } from './management.json';

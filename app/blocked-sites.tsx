@@ -1,0 +1,1 @@
+export { BlockedSitesScreen as default } from '@/components/hotLinks/BlockedSitesScreen';

@@ -1,0 +1,1 @@
+export { HotLinksScreen as default } from '@/components/hotLinks/HotLinksScreen';

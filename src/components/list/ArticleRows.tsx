@@ -1,0 +1,108 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+import { useStore } from 'zustand';
+import type { ArticleSummary } from '@/domain/articles';
+import type { ListViewport } from '@/hooks/list/listViewport';
+import type { RunArticleAction } from '@/hooks/list/useArticleActions';
+import type { ListRefresh } from '@/hooks/list/useListRefresh';
+import { useMarkOnScroll } from '@/hooks/list/useMarkOnScroll';
+import type { SourceDetails } from '@/hooks/useSourceDetails';
+import { showErrorToast } from '@/services/errorToast';
+import type { ArticleListStore } from '@/stores/articleListStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { saveListPosition } from '@/stores/uiStore';
+import { SIZE, useTheme } from '@/theme';
+import { closeSwipeRow } from '../swipe/swipeStore';
+import { ArticleRow } from './ArticleRow';
+
+/** In screen heights. Far enough that a fling does not reach the end of the loaded rows. */
+const PRELOAD_DISTANCE = 3;
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: SIZE.tabBarClearance };
+
+interface ArticleRowsProps extends ListRefresh {
+  list: ArticleListStore;
+  viewport: ListViewport;
+  details: SourceDetails;
+  header?: ReactElement;
+  emptyState: ReactElement;
+  onAction: RunArticleAction;
+}
+
+export function ArticleRows({
+  list,
+  viewport,
+  details,
+  header,
+  emptyState,
+  onAction,
+  isRefreshing,
+  refreshList,
+}: ArticleRowsProps): ReactNode {
+  const { colors } = useTheme();
+  const articles = useStore(list, (state) => state.articles);
+  const generation = useStore(list, (state) => state.generation);
+  const initialIndex = useStore(list, (state) => state.initialIndex);
+  const layout = useSettingsStore((state) => state.layout);
+  const canPull = useSettingsStore((state) => !state.disablePullRefresh);
+  const markPassedRows = useMarkOnScroll(list, details);
+  const { isReadLater } = details;
+  const { attachView, startDrag, extendUserScroll } = viewport;
+
+  const renderRow = useCallback<ListRenderItem<ArticleSummary>>(
+    ({ item }) => (
+      <ArticleRow article={item} layout={layout} isReadLater={isReadLater} list={list} onAction={onAction} />
+    ),
+    [isReadLater, layout, list, onAction],
+  );
+  // With the generation in the key, FlashList does not anchor a new scope to a row of the previous one.
+  const getRowKey = useCallback(({ id }: ArticleSummary) => `${generation}:${id}`, [generation]);
+  const loadNextPage = useCallback(() => void list.getState().loadNextPage().catch(showErrorToast), [list]);
+
+  const handleScroll = useCallback(() => {
+    closeSwipeRow();
+    const passedRows = viewport.recordScroll();
+    if (!passedRows) return;
+    saveListPosition(viewport.getPosition());
+    markPassedRows(passedRows);
+  }, [markPassedRows, viewport]);
+
+  const refreshControl = useMemo(
+    () => (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        tintColor={colors.muted}
+        colors={[colors.accentText]}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+    [colors, isRefreshing, refreshList],
+  );
+
+  return (
+    <FlashList
+      ref={attachView}
+      testID="article-list"
+      data={articles}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={articles.length === 0 ? emptyState : undefined}
+      contentContainerStyle={CONTENT_STYLE}
+      refreshControl={canPull ? refreshControl : undefined}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={PRELOAD_DISTANCE}
+      onScroll={handleScroll}
+      {...(Platform.OS === 'web'
+        ? { onTouchMove: extendUserScroll, onWheel: extendUserScroll, onFocus: viewport.endUserScroll }
+        : {
+            onScrollBeginDrag: startDrag,
+            onScrollEndDrag: extendUserScroll,
+            keyboardDismissMode: 'on-drag',
+          })}
+    />
+  );
+}

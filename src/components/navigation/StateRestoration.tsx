@@ -1,0 +1,52 @@
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
+import { isReaderRoute, SOURCES_PATH, toSavedRoute, type SavedRoute } from '@/domain/savedRoutes';
+import { openArticle } from '@/services/articleRoutes';
+import { discardSavedRoutes, saveVisitedRoute } from '@/services/restoration';
+import { useUiStore } from '@/stores/uiStore';
+
+function openSavedRoutes(launchRoute: SavedRoute): void {
+  const {
+    routes: [tab, ...screens],
+    reading,
+  } = useUiStore.getState();
+  if (launchRoute.pathname !== SOURCES_PATH) router.dismissAll();
+  if (tab && tab.pathname !== SOURCES_PATH) router.navigate(tab.pathname);
+  for (const route of screens) {
+    if (reading && isReaderRoute(route)) openArticle(reading.articleId);
+    else router.push(route);
+  }
+}
+
+function handleLaunch(launchRoute: SavedRoute): void {
+  const { routes } = useUiStore.getState();
+  if (launchRoute.pathname === SOURCES_PATH) return openSavedRoutes(launchRoute);
+  // A browser reloads on the top screen's own URL, with only Sources beneath it.
+  if (JSON.stringify(launchRoute) === JSON.stringify(routes.at(-1))) {
+    const lacksScreens = routes.slice(0, -1).some(({ pathname }) => pathname !== SOURCES_PATH);
+    if (lacksScreens) openSavedRoutes(launchRoute);
+    return;
+  }
+  discardSavedRoutes();
+  saveVisitedRoute(launchRoute);
+}
+
+/** Reopens the saved screens at launch, unless a link names another, and then saves each route visited. */
+export function StateRestoration(): null {
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  const route = useMemo(() => toSavedRoute(pathname, params), [pathname, params]);
+  const hasLaunched = useRef(false);
+
+  useEffect(() => {
+    if (hasLaunched.current) return saveVisitedRoute(route);
+    // On Android the router reports the launch link one render after it mounts.
+    const timeout = setTimeout(() => {
+      hasLaunched.current = true;
+      handleLaunch(route);
+    });
+    return () => clearTimeout(timeout);
+  }, [route]);
+
+  return null;
+}
