@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { OnboardingNavigator } from '@/components/accounts/OnboardingNavigator';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { GlobalCommands } from '@/components/navigation/GlobalCommands';
 import { RootStack } from '@/components/navigation/RootStack';
 import { StateRestoration } from '@/components/navigation/StateRestoration';
+import { PendingLinkOpener } from '@/components/subscribe/PendingLinkOpener';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
@@ -16,7 +16,7 @@ export default function RootLayout(): ReactNode {
       <RootStack />
       <GlobalCommands />
       <StateRestoration />
-      <OnboardingNavigator />
+      <PendingLinkOpener />
     </AppProviders>
   );
 }

@@ -1,20 +1,11 @@
 const MAX_SHARED_TEXT_LENGTH = 200;
 const FEED_LINK = /^feeds?:/i;
-const SHARE_LINK = /^riffle:\/\/expo-sharing\b/i;
-const OAUTH_LINK = /^riffle:\/\/\/?oauth\b/i;
-const SUBSCRIBE_LINK = /^riffle:\/\/\/?subscribe\/?\?(.*)$/is;
-const UNENCODED_URL_PARAMETER = /^url=([a-z]+:.*)$/is;
+const APP_LINK = /^riffle:\/{2,3}([^?#]*?)\/?(?:\?(.*))?$/i;
+/** A sender that does not encode the value leaves the feed URL's own `&` and `+` in the link's query. */
+const UNENCODED_URL_PARAMETER = /^url=([a-z]+:\/\/[^&]*\?[^&]*=.*)$/i;
 
 function buildSubscribePath(url: string): string {
   return `/subscribe?${new URLSearchParams({ url })}`;
-}
-
-function readUrlParameter(query: string): string {
-  // A sender that does not encode the value leaves the feed URL's own `&` and `+` in the query.
-  const unencodedUrl = UNENCODED_URL_PARAMETER.exec(query)?.[1];
-  return unencodedUrl?.includes('?') && unencodedUrl.includes('=')
-    ? unencodedUrl
-    : (new URLSearchParams(query).get('url') ?? '');
 }
 
 /** Returns the first URL in shared text, without the punctuation around it; else the start of the text. */
@@ -35,13 +26,17 @@ interface InboundLink {
 /** Maps a link from the system to a route, or to `null` if the current screen must stay. */
 export function resolveInboundLink({ url, isInitial, takeSharedText }: InboundLink): string | null {
   if (FEED_LINK.test(url)) return buildSubscribePath(url);
+  const [, path, query = ''] = APP_LINK.exec(url) ?? [];
+  if (path === undefined || path === 'expo-development-client') return url;
   // The open auth session consumes this response. After a cold start there is none.
-  if (OAUTH_LINK.test(url)) return isInitial ? '/oauth' : null;
-  if (SHARE_LINK.test(url)) {
+  if (path === 'oauth') return isInitial ? '/oauth' : null;
+  if (path === 'expo-sharing') {
     const sharedUrl = extractSharedUrl(takeSharedText());
     if (sharedUrl) return buildSubscribePath(sharedUrl);
     return isInitial ? '/' : null;
   }
-  const query = SUBSCRIBE_LINK.exec(url)?.[1];
-  return query === undefined ? url : buildSubscribePath(readUrlParameter(query));
+  const unencodedUrl = path === 'subscribe' && UNENCODED_URL_PARAMETER.exec(query)?.[1];
+  if (unencodedUrl) return buildSubscribePath(unencodedUrl);
+  // The router decodes the query of a full URL before it splits the parameters, but not that of a path.
+  return query ? `/${path}?${query}` : `/${path}`;
 }

@@ -1,6 +1,6 @@
 import type { RelayRequest, ServiceDefinition } from '@riffle/contract';
 
-import type { FeedResponse, SessionApi, SyncApi } from '@/api/backendApi';
+import type { FeedClient, FeedResponse, SessionApi, SyncApi } from '@/api/backendApi';
 import type { TokenStore } from '@/api/tokenStore';
 import type { Database } from '@/db/schema';
 import type { Account } from '@/domain/accounts';
@@ -15,6 +15,7 @@ export interface SyncEnvironment {
   tokens: TokenStore;
   /** Fetches a Local account's feed: directly on a phone, through the relay in a browser. */
   fetchFeed: (request: RelayRequest) => Promise<FeedResponse>;
+  findFeeds: FeedClient['findFeeds'];
   hashBytes: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
   isOnline: () => boolean;
   getTime: () => number;

@@ -21,7 +21,7 @@ import { ResetConfirmSheet, type ResetRequest } from './ResetConfirmSheet';
 const PAGE_SIZE = 20;
 
 export function SyncIssuesScreen(): ReactNode {
-  const { t } = useTranslation('queue');
+  const { t } = useTranslation(['queue', 'common']);
   const entries = useQueueEntries();
   const issues = useMemo(() => findSyncIssues(entries ?? []), [entries]);
   const retry = useRetryChanges();
@@ -67,7 +67,7 @@ export function SyncIssuesScreen(): ReactNode {
           ))}
           {issues.length > visibleCount && (
             <Button
-              label={t('issues.showMore', { count: Math.min(issues.length - visibleCount, PAGE_SIZE) })}
+              label={t('common:showMore', { count: Math.min(issues.length - visibleCount, PAGE_SIZE) })}
               variant="plain"
               onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
             />

@@ -11,6 +11,7 @@ export { default as management } from './management.json';
 export { default as marking } from './marking.json';
 export { default as mustRead } from './mustRead.json';
 export { default as navigation } from './navigation.json';
+export { default as opml } from './opml.json';
 export { default as premium } from './premium.json';
 export { default as privacy } from './privacy.json';
 export { default as queue } from './queue.json';

@@ -17,6 +17,7 @@ import { getHost } from '@/domain/urls';
 import type { SyncRun } from '../environment';
 import { isPullDue } from '../schedule';
 import { fetchFeedIfChanged, storeFetchedFeed } from './refreshFeed';
+import { hasUncheckedUrl, resolveSiteUrl } from './resolveSiteUrl';
 
 const MAX_CONCURRENT_FEEDS = 16;
 const MAX_CONCURRENT_FEEDS_PER_HOST = 4;
@@ -67,13 +68,23 @@ class FeedRefresh {
     return host;
   }
 
+  private async fetchAndStore(feed: LocalFeed): Promise<void> {
+    const response = await fetchFeedIfChanged(this.run, feed);
+    if (response) await this.limitStores(() => storeFetchedFeed(this.run, feed, response));
+    else this.unchangedFeedIds.push(feed.id);
+  }
+
+  private async retryAsSite(feed: LocalFeed, error: unknown): Promise<void> {
+    if (toFailure(error).code !== 'not_a_feed' || !hasUncheckedUrl(feed)) throw error;
+    const resolvedFeed = await resolveSiteUrl(this.run, feed);
+    if (resolvedFeed) await this.fetchAndStore(resolvedFeed);
+  }
+
   private async refreshFeed(feed: LocalFeed, host: HostState): Promise<void> {
     if (this.accountFailure) return;
     try {
       if (host.throttleFailure) throw new FailureError(host.throttleFailure);
-      const response = await fetchFeedIfChanged(this.run, feed);
-      if (response) await this.limitStores(() => storeFetchedFeed(this.run, feed, response));
-      else this.unchangedFeedIds.push(feed.id);
+      await this.fetchAndStore(feed).catch((error: unknown) => this.retryAsSite(feed, error));
     } catch (error) {
       const failure = this.run.isOnline() ? toFailure(error) : OFFLINE_FAILURE;
       if (isConnectionFailure(failure) || failure.code === 'rate_limited') this.accountFailure = failure;
