@@ -8,6 +8,7 @@ export { expect };
 /** Each worker has its own backend, database and stand-ins, and each test a fresh install of the dev build. */
 export const test = base.extend<{ failOnUncaughtErrors: void }, { backend: DevBackend }>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const backend = await startDevBackend({ webRoot: path.resolve('dist/web-dev') });
       await provide(backend);
