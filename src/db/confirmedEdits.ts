@@ -7,6 +7,7 @@ import {
   type FolderEdit,
   type TreeEdit,
 } from '@/domain/changes';
+import { getTargetKey } from '@/domain/queueRules';
 import { isSameName, type FolderState } from '@/domain/tree';
 
 import { confirmFeed, confirmFeedRemoval, confirmFolderRemoval, toConfirmedFeed } from './confirmedTree';
@@ -28,8 +29,9 @@ async function mergeDuplicateFeed(
   if (!duplicate || duplicate.id === feedId) return;
   await tx.updateTable('articles').set({ feedId }).where('feedId', '=', duplicate.id).execute();
   await sql`
-    update pendingChanges set payload = json_set(payload, '$.feedId', ${sql.lit(feedId)})
-    where iif(json_valid(payload), payload ->> 'feedId', null) = ${duplicate.id}
+    update pendingChanges
+    set payload = json_set(payload, '$.feedId', ${sql.lit(feedId)}), targetKey = ${getTargetKey({ feedId })}
+    where targetKey = ${getTargetKey({ feedId: duplicate.id })} and json_valid(payload)
   `.execute(tx);
   const { isMustRead, viewMode } = await tx
     .deleteFrom('feeds')

@@ -1,8 +1,8 @@
 import { parseChangeContent } from '@/domain/changeParsing';
-import type { ChangeContent, PendingChange } from '@/domain/changes';
+import { isTreeEdit, type ChangeContent, type PendingChange } from '@/domain/changes';
 import { splitIntoChunks } from '@/domain/collections';
 import type { Failure } from '@/domain/failures';
-import { getRetryDelay } from '@/domain/queueRules';
+import { getRetryDelay, getTargetKey } from '@/domain/queueRules';
 
 import { sql } from './kysely';
 import type { Database, Json } from './schema';
@@ -16,11 +16,12 @@ type NewChange = Pick<PendingChange, 'accountId' | 'createdAt'> & { content: Cha
 export async function insertChanges(db: Database, changes: readonly NewChange[]): Promise<number[]> {
   const ids: number[] = [];
   for (const chunk of splitIntoChunks(changes, ROWS_PER_INSERT)) {
-    const values = chunk.map(({ accountId, createdAt, content: { kind, ...payload } }) => ({
+    const values = chunk.map(({ accountId, createdAt, content }) => ({
       accountId,
       createdAt,
-      kind,
-      payload: JSON.stringify(payload),
+      kind: content.kind,
+      payload: JSON.stringify({ ...content, kind: undefined }),
+      targetKey: isTreeEdit(content) ? getTargetKey(content) : null,
     }));
     const rows = await db.insertInto('pendingChanges').values(values).returning('id').execute();
     ids.push(...rows.map((row) => row.id));
@@ -37,7 +38,7 @@ export async function insertChange(db: Database, change: NewChange): Promise<num
 /** Lists pending changes in replay order or, given `receiptId`, the changes that a reset discarded. */
 export async function listChanges(
   db: Database,
-  filter: { id?: number; accountId?: number; receiptId?: number } = {},
+  filter: { id?: number; accountId?: number; targetKey?: string; receiptId?: number } = {},
 ): Promise<PendingChange[]> {
   const rows = await db
     .selectFrom('pendingChanges')

@@ -122,6 +122,8 @@ interface PendingChangesTable {
   accountId: number;
   kind: string;
   payload: string;
+  /** The feed or folder of a tree edit; see `getTargetKey`. */
+  targetKey: string | null;
   createdAt: number;
   attempts: Generated<number>;
   nextAttemptAt: number | null;

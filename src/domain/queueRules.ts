@@ -25,7 +25,7 @@ export function isFailed(change: PendingChange): boolean {
   return isSetAside(change) || change.attempts >= ISSUE_ATTEMPT_COUNT;
 }
 
-export function getTargetKey(edit: TreeEdit): string {
+export function getTargetKey(edit: { feedId: number } | { folderId: number }): string {
   return 'feedId' in edit ? `feed:${edit.feedId}` : `folder:${edit.folderId}`;
 }
 

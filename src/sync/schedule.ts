@@ -1,9 +1,12 @@
 import { getAccount } from '@/db/accounts';
 import { listChanges } from '@/db/pendingChanges';
 import { findSendable } from '@/domain/queueRules';
+import { SECOND_MS } from '@/domain/time';
 
 import type { SyncEnvironment, SyncRequest, SyncRun } from './environment';
 
+/** No event tells the device that an unreachable backend is back. */
+const BACKEND_PROBE_INTERVAL_MS = 30 * SECOND_MS;
 const PULL_MODES: readonly SyncRequest['pull'][] = ['none', 'ifDue', 'always'];
 
 export function mergeRequests(first: SyncRequest, second: SyncRequest): SyncRequest {
@@ -22,13 +25,14 @@ export function isPullDue({ request, account, getTime }: SyncRun, minIntervalMs:
 
 /** Returns when and how the account is to run again by itself, or `null` if only an outside event can help. */
 export async function planRetry(
-  { db, isOnline }: SyncEnvironment,
+  { db, isOnline, getTime }: SyncEnvironment,
   accountId: number,
 ): Promise<{ retryAt: number; request: SyncRequest } | null> {
   const account = await getAccount(db, accountId);
   if (!account || account.status === 'authFailed' || !isOnline()) return null;
   const [head] = findSendable(await listChanges(db, { accountId }));
-  const retryAt = account.pausedUntil ?? head?.nextAttemptAt ?? null;
+  const probeAt = account.status === 'offline' ? getTime() + BACKEND_PROBE_INTERVAL_MS : null;
+  const retryAt = account.pausedUntil ?? head?.nextAttemptAt ?? probeAt;
   if (retryAt === null) return null;
   return { retryAt, request: { pull: account.lastFailure ? 'ifDue' : 'none', skipsBackoff: true } };
 }

@@ -26,6 +26,8 @@ export function openDriver({ onBlocked }: DriverOptions): Promise<SqlDriver> {
         case 'blocked':
           return onBlocked();
         case 'opened':
+          // Without this, the browser may evict the library, and its queue, when the disk runs low.
+          void navigator.storage.persist();
           return resolveOpen(driver);
         case 'result':
           return pendingQueries.shift()?.resolve(message.result);

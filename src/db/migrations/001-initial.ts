@@ -130,6 +130,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     accountId integer not null references accounts on delete cascade,
     kind text not null,
     payload text not null,
+    targetKey text,
     createdAt integer not null,
     attempts integer not null default 0,
     nextAttemptAt integer,
@@ -138,6 +139,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     receiptId integer references resetReceipts on delete cascade,
     baseline text
   )`,
+  `create index changesByTarget on pendingChanges (targetKey)`,
   `create trigger releaseArticles after delete on pendingChanges when old.receiptId is not null begin
     update articles set readChangeId = null where readChangeId = old.id;
     update articles set starChangeId = null where starChangeId = old.id;

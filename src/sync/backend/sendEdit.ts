@@ -5,9 +5,8 @@ import { confirmEdit } from '@/db/confirmedEdits';
 import { deletePendingChanges, listChanges } from '@/db/pendingChanges';
 import type { Database } from '@/db/schema';
 import { runInTransaction } from '@/db/sqlHelpers';
-import { rebuildTree } from '@/db/treeLayers';
 import { isTreeEdit, type Edit, type PendingChange, type TreeEdit } from '@/domain/changes';
-import { isSupersededBy } from '@/domain/queueRules';
+import { getTargetKey, isSupersededBy } from '@/domain/queueRules';
 
 import type { BackendRun } from '../environment';
 import { buildOperation } from './operations';
@@ -21,7 +20,7 @@ function findNeedlessRename(
   { feed }: OperationResponse,
 ): PendingChange[] {
   if (edit.kind !== 'subscribe') return [];
-  const rename = queue.find(({ content }) => content.kind === 'renameFeed' && content.feedId === edit.feedId);
+  const rename = queue.find(({ content }) => content.kind === 'renameFeed');
   return rename?.content.kind === 'renameFeed' && rename.content.title === feed?.title ? [rename] : [];
 }
 
@@ -32,7 +31,10 @@ async function acknowledgeEdit(
   response: OperationResponse,
 ): Promise<void> {
   const { accountId } = change;
-  const queue = await listChanges(tx, { accountId });
+  const queue = await listChanges(
+    tx,
+    isTreeEdit(edit) ? { targetKey: getTargetKey(edit) } : { id: change.id },
+  );
   // A change that was discarded in flight is left to the full check that follows a reset.
   if (!queue.some(({ id }) => id === change.id)) return;
   await deletePendingChanges(tx, [change.id]);
@@ -51,7 +53,6 @@ async function acknowledgeEdit(
   await confirmEdit(tx, accountId, edit, response);
   // The stored digest describes the tree before this edit, to which another client could return it.
   await updateAccount(tx, accountId, { treeDigest: null });
-  await rebuildTree(tx, accountId);
 }
 
 export async function sendEdit(run: BackendRun, change: PendingChange, edit: Edit): Promise<void> {
@@ -64,5 +65,4 @@ export async function sendEdit(run: BackendRun, change: PendingChange, edit: Edi
     ? await run.api.sendOperation({ tokenRef: run.tokenRef, operation })
     : EMPTY_RESPONSE;
   await runInTransaction(run.db, (tx) => acknowledgeEdit(tx, change, edit, response));
-  run.notifyChange(['tree']);
 }
