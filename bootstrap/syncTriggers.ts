@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
 import type { Runtime } from '@/hooks/useRuntime';
 import { getAppOptions } from '@/services/appOptions';
+import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
 import { useNetworkStore } from '@/stores/networkStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -9,7 +10,8 @@ import { useSettingsStore } from '@/stores/settingsStore';
 const LAUNCH_SYNC_DELAY_MS = 750;
 
 /** Syncs on launch, on return to the app, on reconnect, and when the backend URL changes. */
-export function watchSyncTriggers({ engine, reportError }: Runtime): void {
+export function watchSyncTriggers(runtime: Runtime): void {
+  const { engine, reportError } = runtime;
   const syncAutomatically = (): void => void engine.syncAllAccounts('automatic');
 
   setTimeout(syncAutomatically, LAUNCH_SYNC_DELAY_MS);
@@ -23,6 +25,8 @@ export function watchSyncTriggers({ engine, reportError }: Runtime): void {
   useSettingsStore.subscribe((settings, previous) => {
     if (settings.apiUrl !== previous.apiUrl) void engine.syncAllAccounts('manual');
   });
+
+  engine.addListener('pulled', () => void cacheMustReadThumbnails(runtime));
 
   const { push } = getAppOptions();
   push?.onMessage(() => scheduleLibraryRefresh(['accounts', 'articles']));

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TabScene } from '@/components/navigation/TabScene';
 import { useFeedAccounts } from '@/hooks/useAccounts';
+import { useMustReadCount } from '@/hooks/useMustRead';
 import { useSyncIssueCount } from '@/hooks/useQueue';
-import { useUnreadCounts } from '@/hooks/useUnreadCounts';
 
 /** A component of its own, so that a changing count does not re-render the navigator. */
 function ConnectedTabBar(props: BottomTabBarProps): ReactNode {
   const hasAccount = Boolean(useFeedAccounts()?.length);
-  const mustReadCount = useUnreadCounts()?.bySmartView.mustRead ?? 0;
+  const mustReadCount = useMustReadCount();
   const issueCount = useSyncIssueCount();
   return <TabBar {...props} hasAccount={hasAccount} mustReadCount={mustReadCount} issueCount={issueCount} />;
 }

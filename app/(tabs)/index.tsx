@@ -1,13 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/primitives/Header';
-import { Screen } from '@/components/primitives/Screen';
-
-export default function SourcesRoute(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return (
-    <Screen>
-      <Header variant="tab" title={t('tabs.index')} />
-    </Screen>
-  );
-}
+export { SourcesScreen as default } from '@/components/sources/SourcesScreen';

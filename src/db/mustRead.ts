@@ -1,3 +1,5 @@
+import type { MembershipTargets } from '@/domain/mustReadMembership';
+
 import { sql } from './kysely';
 import type { Database } from './schema';
 import { runInTransaction, toFlag, toSqlList } from './sqlHelpers';
@@ -31,6 +33,18 @@ export function setFoldersMustRead(
     for (const accountId of new Set(folders.map((folder) => folder.accountId))) {
       await rebuildTree(tx, accountId, { isMustReadEdit: true });
     }
+  });
+}
+
+/** Folders change first, because the setting that removes a feed depends on its folders' flags. */
+export function setMustRead(
+  db: Database,
+  { folderIds, feedIds }: MembershipTargets,
+  isMustRead: boolean,
+): Promise<void> {
+  return runInTransaction(db, async (tx) => {
+    if (folderIds.length > 0) await setFoldersMustRead(tx, folderIds, isMustRead);
+    await setFeedsMustRead(tx, feedIds, isMustRead);
   });
 }
 

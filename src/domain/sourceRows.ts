@@ -1,8 +1,9 @@
-import { isReadLaterService, type Account } from './accounts';
+import { isReadLaterService } from './accounts';
 import { sumBy } from './collections';
 import type { Source } from './scope';
-import { buildAccountBranch, type Branch } from './sourceTree';
-import type { Feed, Folder, Tree } from './tree';
+import { getSourceKey } from './sourceKey';
+import type { AccountBranch, Branch, FolderBranch } from './sourceTree';
+import type { Feed } from './tree';
 
 export type SourcesMode = 'unread' | 'all';
 
@@ -22,31 +23,32 @@ interface RowBase {
 
 interface GroupSummary {
   isCollapsed: boolean;
-  feedCount: number;
   failingCount: number;
 }
 
-export type AccountRow = RowBase & GroupSummary & { kind: 'account'; account: Account };
-export type FolderRow = RowBase & GroupSummary & { kind: 'folder'; folder: Folder; isInMustRead: boolean };
+export type AccountRow = RowBase & GroupSummary & { kind: 'account'; branch: AccountBranch };
+export type FolderRow = RowBase & GroupSummary & { kind: 'folder'; branch: FolderBranch };
 /** A feed has one row in each of its folders. */
 export type FeedRow = RowBase & { kind: 'feed'; feed: Feed; folderId: number | null };
 export type TreeRow = AccountRow | FolderRow | FeedRow;
 
-export interface AccountBranch extends Branch {
-  account: Account;
+export function getRowSource(row: TreeRow): Extract<Source, { id: number }> {
+  if (row.kind === 'account') return { kind: 'account', id: row.branch.account.id };
+  return { kind: row.kind, id: row.kind === 'folder' ? row.branch.folder.id : row.feed.id };
 }
 
-export function buildAccountBranches(accounts: readonly Account[], tree: Tree): AccountBranch[] {
-  return accounts.map((account) => ({ ...buildAccountBranch(tree, account.id), account }));
+export function getRowAccountId(row: TreeRow): number {
+  if (row.kind === 'account') return row.branch.account.id;
+  return row.kind === 'folder' ? row.branch.folder.accountId : row.feed.accountId;
 }
 
-export function getGroupKey(kind: 'account' | 'folder', id: number): string {
-  return `${kind}-${id}`;
+export function getRowName(row: FolderRow | FeedRow): string {
+  return row.kind === 'folder' ? row.branch.folder.name : row.feed.title;
 }
 
-export function getRowSource(row: TreeRow): Source {
-  if (row.kind === 'account') return { kind: 'account', id: row.account.id };
-  return { kind: row.kind, id: row.kind === 'folder' ? row.folder.id : row.feed.id };
+export function isRowLocalOnly(row: TreeRow): boolean {
+  if (row.kind === 'account') return false;
+  return row.kind === 'folder' ? row.branch.folder.isLocalOnly : row.feed.isLocalOnly;
 }
 
 /** Lists the visible rows of every account's tree, in display order. */
@@ -70,7 +72,6 @@ export function listTreeRows(
       key,
       isCollapsed: collapsedKeySet.has(key),
       unreadCount: sumBy(subtreeFeeds, getUnreadCount),
-      feedCount: subtreeFeeds.length,
       failingCount: subtreeFeeds.filter((feed) => feed.lastFailure !== null).length,
     };
   }
@@ -79,29 +80,25 @@ export function listTreeRows(
     for (const child of branch.folders) {
       // An empty folder stays visible, or a new one would vanish as it is made.
       if (child.subtreeFeeds.length > 0 && !child.subtreeFeeds.some(isFeedVisible)) continue;
-      const { folder, isInMustRead } = child;
-      const summary = summarizeGroup(getGroupKey('folder', folder.id), child);
-      rows.push({ ...summary, kind: 'folder', parentKey, depth, folder, isInMustRead });
+      const { folder } = child;
+      const summary = summarizeGroup(getSourceKey({ kind: 'folder', id: folder.id }), child);
+      rows.push({ ...summary, kind: 'folder', parentKey, depth, branch: child });
       if (!summary.isCollapsed) appendChildren(child, folder.id, summary.key, depth + 1);
     }
     for (const feed of branch.feeds.filter(isFeedVisible)) {
-      const key = `${parentKey}-feed-${feed.id}`;
+      const key = `${parentKey}/feed:${feed.id}`;
       rows.push({ kind: 'feed', key, parentKey, depth, unreadCount: getUnreadCount(feed), feed, folderId });
     }
   }
 
   for (const branch of branches) {
     const { account } = branch;
-    const summary = summarizeGroup(getGroupKey('account', account.id), branch);
-    rows.push({ ...summary, kind: 'account', parentKey: null, depth: 0, account });
+    const summary = summarizeGroup(getSourceKey({ kind: 'account', id: account.id }), branch);
+    rows.push({ ...summary, kind: 'account', parentKey: null, depth: 0, branch });
     if (!summary.isCollapsed && !isReadLaterService(account.service))
       appendChildren(branch, null, summary.key, 0);
   }
   return rows;
-}
-
-function getSourceId(source: Source): string {
-  return 'id' in source ? `${source.kind}-${source.id}` : source.kind;
 }
 
 /**
@@ -113,9 +110,9 @@ export function findAdjacentSource(
   step: 1 | -1,
   { allSources, visibleSources }: Record<'allSources' | 'visibleSources', readonly Source[]>,
 ): Source | null {
-  const visibleIds = new Set(visibleSources.map(getSourceId));
-  const entries = [...new Map(allSources.map((source) => [getSourceId(source), source]))];
+  const visibleKeys = new Set(visibleSources.map(getSourceKey));
+  const entries = [...new Map(allSources.map((source) => [getSourceKey(source), source]))];
   if (step === -1) entries.reverse();
-  const currentIndex = entries.findIndex(([id]) => id === getSourceId(current));
-  return entries.slice(currentIndex + 1).find(([id]) => visibleIds.has(id))?.[1] ?? null;
+  const currentIndex = entries.findIndex(([key]) => key === getSourceKey(current));
+  return entries.slice(currentIndex + 1).find(([key]) => visibleKeys.has(key))?.[1] ?? null;
 }

@@ -1,3 +1,4 @@
+import type { Account } from './accounts';
 import { groupBy } from './collections';
 import type { Feed, Folder, Tree } from './tree';
 
@@ -10,10 +11,14 @@ export interface Branch {
 
 export interface FolderBranch extends Branch {
   folder: Folder;
-  /** 0 for a folder at the account's root. */
-  depth: number;
-  /** The folder or one of its ancestors is flagged. */
-  isInMustRead: boolean;
+  /** The names from the account's root down to the folder. */
+  path: string;
+  /** The nearest ancestor that is flagged Must Read. */
+  flaggedAncestor: Folder | null;
+}
+
+export interface AccountBranch extends Branch {
+  account: Account;
 }
 
 /** Nests one account's folders and feeds, in the order of `tree`. */
@@ -29,16 +34,21 @@ export function buildAccountBranch(tree: Tree, accountId: number): Branch {
     );
   const placementsByFolderId = groupBy(placements, ({ folderId }) => folderId);
 
-  function buildBranch(folderId: number | null, depth: number, isParentInMustRead: boolean): Branch {
+  function buildBranch(folderId: number | null, pathPrefix: string, flaggedAncestor: Folder | null): Branch {
     const folders = (foldersByParentId.get(folderId) ?? []).map((folder) => {
-      const isInMustRead = isParentInMustRead || folder.isMustRead;
-      return { ...buildBranch(folder.id, depth + 1, isInMustRead), folder, depth, isInMustRead };
+      const path = pathPrefix + folder.name;
+      const branch = buildBranch(folder.id, `${path} / `, folder.isMustRead ? folder : flaggedAncestor);
+      return { ...branch, folder, path, flaggedAncestor };
     });
     const feeds = (placementsByFolderId.get(folderId) ?? []).map(({ feed }) => feed);
     const subtreeFeeds = [...new Set([...folders.flatMap((branch) => branch.subtreeFeeds), ...feeds])];
     return { folders, feeds, subtreeFeeds };
   }
-  return buildBranch(null, 0, false);
+  return buildBranch(null, '', null);
+}
+
+export function buildAccountBranches(accounts: readonly Account[], tree: Tree): AccountBranch[] {
+  return accounts.map((account) => ({ ...buildAccountBranch(tree, account.id), account }));
 }
 
 /** Lists the folders below `branch` depth first, without the subtree of `excludedFolderId`. */

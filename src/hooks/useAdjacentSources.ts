@@ -3,13 +3,8 @@ import { getUnreadCounts } from '@/db/articleCounts';
 import { listFeeds } from '@/db/feeds';
 import { listFolders } from '@/db/folders';
 import type { SmartView, Source } from '@/domain/scope';
-import {
-  buildAccountBranches,
-  findAdjacentSource,
-  getRowSource,
-  listTreeRows,
-  type SourcesLayout,
-} from '@/domain/sourceRows';
+import { findAdjacentSource, getRowSource, listTreeRows, type SourcesLayout } from '@/domain/sourceRows';
+import { buildAccountBranches } from '@/domain/sourceTree';
 import { useSourcesLayoutStore } from '@/stores/sourcesLayoutStore';
 import { useGate } from './useGate';
 import { useRuntime } from './useRuntime';

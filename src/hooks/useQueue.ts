@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { listQueueEntries } from '@/db/queueEntries';
 import { listChanges } from '@/db/pendingChanges';
 import { isFailed } from '@/domain/queueRules';
@@ -10,6 +11,7 @@ export function useQueueEntries(): QueueEntry[] | undefined {
     queryKey: ['queue', 'entries'],
     topics: ['queue', 'articles'],
     read: listQueueEntries,
+    subscribed: useIsFocused(),
   }).data;
 }
 

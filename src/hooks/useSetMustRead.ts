@@ -1,27 +1,45 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setFeedsMustRead, setFoldersMustRead } from '@/db/mustRead';
+import { setMustRead } from '@/db/mustRead';
+import type { MembershipTargets } from '@/domain/mustReadMembership';
 import { playHaptic } from '@/services/haptics';
+import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
 import { showToast } from '@/stores/toastStore';
 import { useLibraryMutation } from './useLibraryMutation';
+import { useRuntime } from './useRuntime';
 
-export interface MustReadChange {
-  kind: 'feed' | 'folder';
-  id: number;
-  /** The feed's title or the folder's name, for the toast. */
+interface MembershipChange {
+  targets: MembershipTargets;
+  /** Names the targets in the toast. */
   name: string;
   isMustRead: boolean;
 }
 
-/** Adds a feed or folder to Must Read or removes it, and confirms that with a toast. */
-export function useSetMustRead(): (change: MustReadChange) => void {
+/** Adds feeds and folders to Must Read or removes them, and confirms that with a toast. */
+export function useChangeMembership(): (change: MembershipChange) => void {
   const { t } = useTranslation('mustRead');
+  const runtime = useRuntime();
   return useLibraryMutation({
     topics: ['tree'],
-    write: ({ db }, { kind, id, isMustRead }: MustReadChange) =>
-      (kind === 'feed' ? setFeedsMustRead : setFoldersMustRead)(db, [id], isMustRead),
+    write: ({ db }, { targets, isMustRead }: MembershipChange) => setMustRead(db, targets, isMustRead),
     onSuccess(_result, { name, isMustRead }) {
       playHaptic('success');
       showToast({ message: t(isMustRead ? 'toast.added' : 'toast.removed', { name }) });
+      if (isMustRead) void cacheMustReadThumbnails(runtime);
     },
   }).mutate;
+}
+
+type SingleChange = Omit<MembershipChange, 'targets'> & { kind: 'feed' | 'folder'; id: number };
+
+/** `useChangeMembership` for one feed or folder, by its id. */
+export function useSetMustRead(): (change: SingleChange) => void {
+  const changeMembership = useChangeMembership();
+  return useCallback(
+    ({ kind, id, ...change }) => {
+      const targets = kind === 'feed' ? { feedIds: [id], folderIds: [] } : { feedIds: [], folderIds: [id] };
+      changeMembership({ ...change, targets });
+    },
+    [changeMembership],
+  );
 }

@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { SyncProgress } from '@/sync/environment';
 import { useRuntime } from './useRuntime';
 
@@ -18,4 +19,10 @@ export function useSyncProgress(accountId: number): SyncProgress | undefined {
 /** Whether any account is fetching articles now. */
 export function useIsPulling(): boolean {
   return useSelectedProgress((progress) => [...progress.values()].some(({ phase }) => phase !== 'sending'));
+}
+
+export function usePullingAccountIds(): number[] {
+  return useSelectedProgress(
+    useShallow((progress) => [...progress].flatMap(([id, { phase }]) => (phase === 'sending' ? [] : id))),
+  );
 }

@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/primitives/Chip';
 import { Text } from '@/components/primitives/Text';
 import { TextField } from '@/components/primitives/TextField';
-import { indexById } from '@/domain/collections';
 import { buildAccountBranch, flattenFolders, type FolderChoice } from '@/domain/sourceTree';
-import { getFolderPath } from '@/domain/tree';
 import { useTree } from '@/hooks/useTree';
 import { SPACE } from '@/theme';
 
@@ -34,12 +32,12 @@ export function FolderPicker({
   const tree = useTree();
   const options = useMemo(() => {
     if (!tree) return [];
-    const foldersById = indexById(tree.folders);
     return flattenFolders(buildAccountBranch(tree, accountId), excludedFolderId).map(
-      ({ folder, isInMustRead }) => {
-        const names = getFolderPath(foldersById, folder.id).map((id) => foldersById.get(id)?.name);
-        return { folderId: folder.id, path: names.reverse().join(' / '), isInMustRead };
-      },
+      ({ folder, path, flaggedAncestor }) => ({
+        folderId: folder.id,
+        path,
+        isInMustRead: folder.isMustRead || flaggedAncestor !== null,
+      }),
     );
   }, [tree, accountId, excludedFolderId]);
   const selectedId = value.kind === 'existing' ? value.folderId : undefined;

@@ -18,4 +18,5 @@ export { default as queue } from './queue.json';
 export { default as reader } from './reader.json';
 export { default as settings } from './settings.json';
 export { default as share } from './share.json';
+export { default as sources } from './sources.json';
 export { default as subscribe } from './subscribe.json';

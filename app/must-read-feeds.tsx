@@ -1,0 +1,1 @@
+export { MustReadFeedsScreen as default } from '@/components/mustRead/MustReadFeedsScreen';

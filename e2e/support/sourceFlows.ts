@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+function getTreeRow(page: Page, kind: 'account' | 'folder' | 'feed', name: string) {
+  return page
+    .getByTestId(new RegExp(`^${kind}-row-`))
+    .filter({ has: page.getByText(name, { exact: true }), visible: true });
+}
+
+/** Its label starts with "<title>, 12 unread". A feed has one row in each of its folders. */
+export function getFeedRow(page: Page, title: string) {
+  return getTreeRow(page, 'feed', title);
+}
+
+export function getFolderRow(page: Page, name: string) {
+  return getTreeRow(page, 'folder', name);
+}
+
+export function getAccountRow(page: Page, name: string) {
+  return getTreeRow(page, 'account', name);
+}
+
+export async function openRowMenu(page: Page, name: string) {
+  await page
+    .getByRole('button', { name: `Actions for ${name}`, exact: true })
+    .first()
+    .click();
+  return page.getByTestId('source-menu');
+}
+
+/** Opens the menu of the account, folder or feed called `name`, and presses `action`. */
+export async function runRowAction(page: Page, name: string, action: string) {
+  const menu = await openRowMenu(page, name);
+  await menu.getByRole('button', { name: action }).click();
+  await menu.waitFor({ state: 'hidden' });
+}
