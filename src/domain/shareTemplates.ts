@@ -64,7 +64,10 @@ export function buildActionUrl(template: string, { url, title }: SharedLink): st
   return fillTemplate(template, { url, title: encodeURIComponent(title) }).replace(/\s/g, encodeURIComponent);
 }
 
-export function buildEmail({ subject, template }: ShareActionContent, link: SharedLink): EmailContent {
+export function buildEmail(
+  { subject, template }: Pick<ShareActionContent, 'subject' | 'template'>,
+  link: SharedLink,
+): EmailContent {
   return { subject: fillTemplate(subject, link).replace(/\s+/g, ' '), body: fillTemplate(template, link) };
 }
 

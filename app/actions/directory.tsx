@@ -1,0 +1,1 @@
+export { ActionDirectoryScreen as default } from '@/components/actions/ActionDirectoryScreen';

@@ -1,0 +1,1 @@
+export { ActionFormScreen as default } from '@/components/actions/ActionFormScreen';

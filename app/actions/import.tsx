@@ -1,0 +1,1 @@
+export { ActionImportScreen as default } from '@/components/actions/ActionImportScreen';

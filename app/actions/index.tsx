@@ -1,0 +1,1 @@
+export { ActionsScreen as default } from '@/components/actions/ActionsScreen';
