@@ -6,6 +6,8 @@ interface Point {
 }
 
 const MOVE_STEP_COUNT = 10;
+/** A finger that lifts without resting starts a fling, and Chromium swallows the tap that follows one. */
+const REST_SECONDS = 0.2;
 
 /** Waits until `locator` is visible and still, and returns the point at `widthFraction` of its middle line. */
 async function getTouchPoint(locator: Locator, widthFraction: number) {
@@ -15,52 +17,43 @@ async function getTouchPoint(locator: Locator, widthFraction: number) {
   return { x: box.x + box.width * widthFraction, y: box.y + box.height / 2 };
 }
 
-/** Holds a finger at `start` while `whileDown` runs. The events go through the browser's real input pipeline. */
-async function holdTouch(
-  page: Page,
-  start: Point,
-  whileDown: (moveTo: (point: Point) => Promise<unknown>) => Promise<void>,
-) {
+/** Moves a finger from `start` to `end`. The events go through the browser's real input pipeline. */
+async function dragFinger(page: Page, start: Point, end: Point) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  await whileDown((point) =>
-    session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] }),
-  );
+  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+    const fraction = step / MOVE_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction }],
+      timestamp: Date.now() / 1000 - REST_SECONDS,
+    });
+  }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
 
-async function swipeHorizontally(page: Page, locator: Locator, startFraction: number, endFraction: number) {
-  const start = await getTouchPoint(locator, startFraction);
-  const end = await getTouchPoint(locator, endFraction);
-  await holdTouch(page, start, async (moveTo) => {
-    for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-      await moveTo({ x: start.x + ((end.x - start.x) * step) / MOVE_STEP_COUNT, y: start.y });
-    }
-  });
+export async function swipeRight(page: Page, locator: Locator) {
+  await dragFinger(page, await getTouchPoint(locator, 0.15), await getTouchPoint(locator, 0.85));
 }
 
-export function swipeRight(page: Page, locator: Locator) {
-  return swipeHorizontally(page, locator, 0.15, 0.85);
+export async function swipeLeft(page: Page, locator: Locator) {
+  await dragFinger(page, await getTouchPoint(locator, 0.85), await getTouchPoint(locator, 0.15));
 }
 
-export function swipeLeft(page: Page, locator: Locator) {
-  return swipeHorizontally(page, locator, 0.85, 0.15);
+/** Scrolls down by about `distance` pixels, or up if it is negative. A long distance skips rows, as a fling does. */
+export async function scrollByTouch(page: Page, locator: Locator, distance: number) {
+  const start = await getTouchPoint(locator, 0.5);
+  await dragFinger(page, start, { x: start.x, y: start.y - distance });
 }
 
 /** Holds a finger on `locator` until a sheet opens. */
 export async function longPress(page: Page, locator: Locator) {
-  await holdTouch(page, await getTouchPoint(locator, 0.4), () => page.getByRole('dialog').waitFor());
-}
-
-/** Scrolls down by `distance` pixels, or up if it is negative, at `speed` pixels a second. */
-export async function scrollByTouch(page: Page, locator: Locator, distance: number, speed = 2000) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    ...(await getTouchPoint(locator, 0.5)),
-    yDistance: -distance,
-    gestureSourceType: 'touch',
-    speed,
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [await getTouchPoint(locator, 0.4)],
   });
+  await page.getByRole('dialog').waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

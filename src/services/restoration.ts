@@ -51,7 +51,7 @@ export async function prepareRestoration(db: Database): Promise<void> {
   const { routes, scope, listPosition } = useUiStore.getState();
   // A list left at its top has no position to lose, so it opens with the latest articles.
   const hasPosition = listPosition !== null || routes.some(isReaderRoute);
-  suspendedList = scope && hasPosition ? { scope, position: listPosition } : null;
+  suspendedList = scope && (hasPosition || scope.query !== '') ? { scope, position: listPosition } : null;
   // The app switcher makes the app inactive before it can be force-quit.
   AppState.addEventListener('change', () => saveUiState());
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -7,10 +8,10 @@ import { useArticleActions } from '@/hooks/list/useArticleActions';
 import { useArticleList } from '@/hooks/list/useArticleList';
 import { useListCommands } from '@/hooks/list/useListCommands';
 import { useListContinuity } from '@/hooks/list/useListContinuity';
-import { useListRefresh } from '@/hooks/list/useListRefresh';
 import { useListStatus } from '@/hooks/list/useListStatus';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCommands } from '@/hooks/useCommands';
+import { useManualSync } from '@/hooks/useManualSync';
 import { useSourceDetails } from '@/hooks/useSourceDetails';
 import type { ListTarget } from '@/services/openList';
 import { MarkReadSheet } from '../marking/MarkReadSheet';
@@ -45,7 +46,14 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
   const details = useSourceDetails(target.source);
   const [viewport] = useState(() => new ListViewport(list));
   const status = useListStatus(model, viewport.isAtTop);
-  const refresh = useListRefresh(details.accountId, viewport, reopenList);
+  const navigation = useNavigation();
+  const sync = useManualSync({
+    accountId: details.accountId,
+    onFinished() {
+      // A user who has scrolled on or opened an article meanwhile gets the "new" button instead.
+      if (viewport.isAtTop() && navigation.isFocused()) reopenList();
+    },
+  });
   const actions = useArticleActions(list, details.isReadLater);
   const [openSheet, setOpenSheet] = useState<'markRead' | 'options' | null>(null);
   const [searchBar, setSearchBar] = useState<'hidden' | 'shown' | 'focused'>(() => {
@@ -63,7 +71,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
 
   useListContinuity(model, viewport, isInTab);
   useListCommands({ model, viewport, isInTab, runAction: actions.runAction });
-  useCommands({ openMarkSheet, search: startSearch, refresh: refresh.refreshList });
+  useCommands({ openMarkSheet, search: startSearch, refresh: sync.startSync });
   useAnnouncement(scope?.query && status ? t('count.results', { count: status.articleCount }) : undefined);
 
   const buttons = (
@@ -89,7 +97,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
           title={details.title}
           view={scope ?? view}
           articleCount={status?.articleCount}
-          isRefreshing={refresh.isRefreshing}
+          isRefreshing={sync.isSyncing}
         >
           {buttons}
         </ListHeader>
@@ -103,7 +111,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
           onClose={() => setSearchBar('hidden')}
         />
       )}
-      {details.feed && <FeedFailureNotice feed={details.feed} onRetry={refresh.refreshList} />}
+      {details.feed && <FeedFailureNotice feed={details.feed} onRetry={sync.startSync} />}
       {isPartialSearch && status && status.unindexedCount > 0 && (
         <IndexingNotice articleCount={status.unindexedCount} />
       )}
@@ -111,7 +119,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
         {status && status.newCount > 0 && <NewArticlesButton count={status.newCount} onPress={reopenList} />}
         {scope && (
           <ArticleRows
-            {...refresh}
+            {...sync}
             list={list}
             viewport={viewport}
             details={details}
@@ -123,7 +131,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
                 details={details}
                 unreadState={emptyState}
                 onShowAll={() => model.setPreferences({ filter: 'all' })}
-                onRefresh={refresh.refreshList}
+                onRefresh={sync.startSync}
               />
             }
           />
@@ -142,8 +150,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
         model={model}
         visible={openSheet === 'options'}
         onClose={closeSheet}
-        onSearch={startSearch}
-        onRefresh={refresh.refreshList}
+        onRefresh={sync.startSync}
       />
       <ArticleSheets {...actions} isReadLater={details.isReadLater} />
     </>

@@ -1,18 +1,18 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Platform, RefreshControl } from 'react-native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import type { ArticleSummary } from '@/domain/articles';
 import type { ListViewport } from '@/hooks/list/listViewport';
 import type { RunArticleAction } from '@/hooks/list/useArticleActions';
-import type { ListRefresh } from '@/hooks/list/useListRefresh';
 import { useMarkOnScroll } from '@/hooks/list/useMarkOnScroll';
 import type { SourceDetails } from '@/hooks/useSourceDetails';
 import { showErrorToast } from '@/services/errorToast';
 import type { ArticleListStore } from '@/stores/articleListStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { saveListPosition } from '@/stores/uiStore';
-import { SIZE, useTheme } from '@/theme';
+import { SIZE } from '@/theme';
+import { useRefreshControl } from '../primitives/useRefreshControl';
 import { closeSwipeRow } from '../swipe/swipeStore';
 import { ArticleRow } from './ArticleRow';
 
@@ -20,12 +20,14 @@ import { ArticleRow } from './ArticleRow';
 const PRELOAD_DISTANCE = 3;
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: SIZE.tabBarClearance };
 
-interface ArticleRowsProps extends ListRefresh {
+interface ArticleRowsProps {
   list: ArticleListStore;
   viewport: ListViewport;
   details: SourceDetails;
   header?: ReactElement;
   emptyState: ReactElement;
+  isSyncing: boolean;
+  startSync(): void;
   onAction: RunArticleAction;
 }
 
@@ -36,15 +38,14 @@ export function ArticleRows({
   header,
   emptyState,
   onAction,
-  isRefreshing,
-  refreshList,
+  isSyncing,
+  startSync,
 }: ArticleRowsProps): ReactNode {
-  const { colors } = useTheme();
   const articles = useStore(list, (state) => state.articles);
   const generation = useStore(list, (state) => state.generation);
   const initialIndex = useStore(list, (state) => state.initialIndex);
   const layout = useSettingsStore((state) => state.layout);
-  const canPull = useSettingsStore((state) => !state.disablePullRefresh);
+  const refreshControl = useRefreshControl(isSyncing, startSync);
   const markPassedRows = useMarkOnScroll(list, details);
   const { isReadLater } = details;
   const { attachView, startDrag, extendUserScroll } = viewport;
@@ -67,19 +68,6 @@ export function ArticleRows({
     markPassedRows(passedRows);
   }, [markPassedRows, viewport]);
 
-  const refreshControl = useMemo(
-    () => (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshList}
-        tintColor={colors.muted}
-        colors={[colors.accentText]}
-        progressBackgroundColor={colors.surface}
-      />
-    ),
-    [colors, isRefreshing, refreshList],
-  );
-
   return (
     <FlashList
       ref={attachView}
@@ -91,7 +79,7 @@ export function ArticleRows({
       ListHeaderComponent={header}
       ListEmptyComponent={articles.length === 0 ? emptyState : undefined}
       contentContainerStyle={CONTENT_STYLE}
-      refreshControl={canPull ? refreshControl : undefined}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       onEndReachedThreshold={PRELOAD_DISTANCE}

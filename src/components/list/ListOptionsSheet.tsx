@@ -13,16 +13,10 @@ interface ListOptionsSheetProps {
   model: ArticleListModel;
   visible: boolean;
   onClose(): void;
-  onSearch(): void;
   onRefresh(): void;
 }
 
-export function ListOptionsSheet({
-  model,
-  onSearch,
-  onRefresh,
-  ...sheetProps
-}: ListOptionsSheetProps): ReactNode {
+export function ListOptionsSheet({ model, onRefresh, ...sheetProps }: ListOptionsSheetProps): ReactNode {
   const { t } = useTranslation(['list', 'marking']);
   const currentLayout = useSettingsStore((state) => state.layout);
   return (
@@ -31,7 +25,6 @@ export function ListOptionsSheet({
       title={t('options')}
       actions={[
         { label: t('refresh'), icon: 'refresh', onPress: onRefresh },
-        { label: t('search.open'), icon: 'search', onPress: onSearch },
         {
           label: t('marking:history.title'),
           icon: 'arrow-undo-outline',

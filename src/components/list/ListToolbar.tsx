@@ -51,24 +51,34 @@ export function ListToolbar({
         onChange={(filter) => model.setPreferences({ filter })}
         style={styles.filter}
       />
-      {children}
-      <IconButton
-        variant="plain"
-        icon={isReadLater ? 'archive' : 'checkmark-done'}
-        color="accentText"
-        label={t('markRead', getWordingContext(isReadLater))}
-        onPress={onMarkRead}
-        testID="button-mark-read"
-        style={[styles.markButton, isAtBottom && styles.wide, { backgroundColor: colors.accentTint }]}
-      />
+      <View style={styles.buttons}>
+        {children}
+        <IconButton
+          variant="plain"
+          icon={isReadLater ? 'archive' : 'checkmark-done'}
+          color="accentText"
+          label={t('markRead', getWordingContext(isReadLater))}
+          onPress={onMarkRead}
+          testID="button-mark-read"
+          style={[styles.markButton, isAtBottom && styles.wide, { backgroundColor: colors.accentTint }]}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: SPACE.xxs, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.md,
+  },
   bottom: { gap: SPACE.md, paddingTop: 10, borderTopWidth: 1 },
-  filter: { flex: 1 },
+  filter: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row' },
   markButton: { borderRadius: RADIUS.input },
   wide: { minWidth: 64 },
 });

@@ -1,9 +1,13 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { applyWindowTheme } from '@/services/windowTheme';
 import { useTheme } from '@/theme';
+import { RetainedScreen } from './RetainedScreen';
+
+const IS_WEB = Platform.OS === 'web';
 
 /** For a route whose body is a `RouteSheet`. */
 const SHEET_ROUTE_OPTIONS = {
@@ -26,7 +30,15 @@ export function RootStack(): ReactNode {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+      <Stack
+        screenLayout={IS_WEB ? ({ children }) => <RetainedScreen>{children}</RetainedScreen> : undefined}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // Leaves the hiding of covered screens to `RetainedScreen`.
+          presentation: IS_WEB ? 'transparentModal' : 'card',
+        }}
+      >
         <Stack.Screen name="(tabs)" />
         {/* iOS 26 goes back on a right-swipe anywhere, which would take the rows' own swipe. */}
         <Stack.Screen name="list" options={{ fullScreenGestureEnabled: false }} />

@@ -1,5 +1,5 @@
 import { useEffect, useId, useMemo, useState } from 'react';
-import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import { Platform, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   Easing,
@@ -32,6 +32,13 @@ interface SwipeGesture {
   measureActions(event: LayoutChangeEvent): void;
 }
 
+/** A browser follows the release of a mouse swipe with a click on the row. */
+function suppressReleaseClick(): void {
+  const stopClick = (event: Event): void => event.stopPropagation();
+  window.addEventListener('click', stopClick, true);
+  setTimeout(() => window.removeEventListener('click', stopClick, true));
+}
+
 export function useSwipeGesture(itemId: string | number): SwipeGesture {
   const rowKey = `${useId()}${itemId}`;
   const isActive = useSwipeStore((state) => state.rowKey === rowKey);
@@ -49,6 +56,7 @@ export function useSwipeGesture(itemId: string | number): SwipeGesture {
       useSwipeStore.setState({ rowKey, isDragging: true });
     };
     const endDrag = (shouldOpen: boolean): void => {
+      if (Platform.OS === 'web') suppressReleaseClick();
       if (shouldOpen) playHaptic('impact');
       useSwipeStore.setState({ rowKey: shouldOpen ? rowKey : null, isDragging: false });
     };
