@@ -18,6 +18,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'server', include: ['server/{src,test}/**/*.test.ts'], exclude: ['**/*.live.test.ts'] },
       },
+      { extends: true, test: { name: 'native', include: ['test/native/*.check.ts'], hookTimeout: 600_000 } },
       { extends: true, test: { name: 'live', include: ['server/test/**/*.live.test.ts'] } },
     ],
   },

@@ -11,6 +11,7 @@ import { App } from './App';
 import { getRuntime } from './runtime';
 import { useStartupStore } from './startupStore';
 import { watchSyncTriggers } from './syncTriggers';
+import { defineHeadlessTasks, startSystemIntegration } from './systemIntegration';
 
 /** Opens everything that the routes need. It runs while fonts load. */
 async function prepareApp(): Promise<void> {
@@ -19,6 +20,7 @@ async function prepareApp(): Promise<void> {
     await prepareRestoration(runtime.db);
     watchEntitlement();
     watchSyncTriggers(runtime);
+    startSystemIntegration(runtime);
     useStartupStore.setState({ status: 'ready', runtime }, true);
   } catch (error) {
     useStartupStore.setState({ status: 'failed', message: toFailure(error).message }, true);
@@ -30,6 +32,7 @@ export function startApp(options: AppOptions): void {
   if (completeOAuthPopup()) return;
   void preventAutoHideAsync();
   setAppOptions(options);
+  defineHeadlessTasks();
   void prepareApp();
   registerRootComponent(App);
 }

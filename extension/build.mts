@@ -18,7 +18,7 @@ await build({
   target: 'es2022',
 });
 for (const size of ICON_SIZES) {
-  await sharp(join(sourceDirectory, 'icon.svg'))
+  await sharp(join(sourceDirectory, '../assets/icons/default-rounded.png'))
     .resize(size)
     .toFile(join(outputDirectory, 'icons', `${size}.png`));
 }

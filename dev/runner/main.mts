@@ -45,7 +45,7 @@ const children = [
   }),
   spawn(process.execPath, backendArguments, { env, stdio: ['ignore', 'inherit', 'inherit'] }),
   // Metro gets the terminal's input, for its keyboard commands.
-  spawn('expo', ['start', 'dev', '--port', `${PORTS.metro}`], { env, stdio: 'inherit' }),
+  spawn('expo', ['start', 'dev', '--dev-client', '--port', `${PORTS.metro}`], { env, stdio: 'inherit' }),
 ];
 
 const exits = children.map((child) => once(child, 'exit'));

@@ -12,13 +12,21 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const topicListeners: { topics: readonly Topic[]; listener: () => void }[] = [];
+
+/** Calls `listener` after each write to any of `topics`, for the lifetime of the process. */
+export function addTopicListener(topics: readonly Topic[], listener: () => void): void {
+  topicListeners.push({ topics, listener });
+}
+
 /** Runs the library queries that depend on any of `topics` again. */
 export async function refreshLibrary(topics: readonly Topic[]): Promise<void> {
-  const predicate = (query: Query): boolean =>
-    query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
+  const isChanged = (topic: Topic): boolean => topics.includes(topic);
+  const predicate = (query: Query): boolean => query.meta?.topics.some(isChanged) ?? false;
   // Invalidation alone does not restart a first fetch, which may have read the library before the write.
   await queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
+  for (const entry of topicListeners) if (entry.topics.some(isChanged)) entry.listener();
 }
 
 const runThrottledRefresh = createSerialRunner<readonly Topic[]>(

@@ -13,12 +13,16 @@ function storeNetworkState({ isConnected }: NetworkState): void {
   useNetworkStore.setState({ isOnline: isConnected !== false });
 }
 
+/** Call it when the app resumes: a suspended app receives no network events. */
+export async function refreshNetworkState(): Promise<void> {
+  storeNetworkState(await getNetworkStateAsync());
+}
+
 /** Resolves once the current state is known. */
 export async function watchNetwork(): Promise<void> {
   addNetworkStateListener(storeNetworkState);
-  // A suspended app receives no network events.
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') void getNetworkStateAsync().then(storeNetworkState);
+    if (state === 'active') void refreshNetworkState();
   });
-  storeNetworkState(await getNetworkStateAsync());
+  await refreshNetworkState();
 }

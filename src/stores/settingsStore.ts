@@ -1,3 +1,4 @@
+import type { AppIconId } from '@/theme/appIcons';
 import type { CustomTheme } from '@/theme/customTheme';
 import type { ThemeId } from '@/theme/palettes';
 import { DEFAULT_TEXT_SIZE, type FontId } from '@/theme/typography';
@@ -23,7 +24,7 @@ export interface Settings {
   disableSwipe: boolean;
   disableHyphens: boolean;
   disablePullRefresh: boolean;
-  appIcon: string;
+  appIcon: AppIconId;
   blockedDomains: string[];
   /** Days that read articles are kept after arrival; `null` keeps them indefinitely. */
   retentionDays: (typeof RETENTION_DAYS)[number];

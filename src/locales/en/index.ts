@@ -1,6 +1,7 @@
 // One namespace per area, in alphabetical order.
 export { default as accounts } from './accounts.json';
 export { default as actions } from './actions.json';
+export { default as appIcon } from './appIcon.json';
 export { default as common } from './common.json';
 export { default as email } from './email.json';
 export { default as errors } from './errors.json';
@@ -20,3 +21,4 @@ export { default as settings } from './settings.json';
 export { default as share } from './share.json';
 export { default as sources } from './sources.json';
 export { default as subscribe } from './subscribe.json';
+export { default as widget } from './widget.json';
