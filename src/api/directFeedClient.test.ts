@@ -19,6 +19,15 @@ test('a response that never ends times out', async () => {
   await expect(fetchFeed(site.url, 100)).rejects.toMatchObject({ failure: { code: 'timeout' } });
 });
 
+test('a body read that ignores the abort signal times out', async () => {
+  const response = { status: 200, headers: new Headers(), body: new ReadableStream() };
+  const client = createDirectFeedClient(async () => response, 10);
+
+  const result = client.fetchFeed({ url: 'https://news.example/feed', etag: null, lastModified: null });
+
+  await expect(result).rejects.toMatchObject({ failure: { code: 'timeout' } });
+});
+
 test("a private feed's credentials are sent as Basic authentication", async () => {
   const site = await startHttpServer((_request, response) => response.end());
 

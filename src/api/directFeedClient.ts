@@ -103,12 +103,19 @@ async function fetchWithRedirects(
   throw new FailureError({ code: 'unexpected_response', message: `More than ${MAX_REDIRECTS} redirects.` });
 }
 
+/** Expo's `fetch` never settles a body read, nor observes `signal`, if the connection fails before that read. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request timed out.')));
+  });
+}
+
 /** Fetches feeds and pages from the device itself, with limits on time and size. */
 export function createDirectFeedClient(fetch: Fetch, timeoutMs = TIMEOUT_MS): FeedClient {
   async function fetchFeed(request: RelayRequest): Promise<FeedResponse> {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
-      return await fetchWithRedirects(fetch, request, signal);
+      return await Promise.race([fetchWithRedirects(fetch, request, signal), rejectOnAbort(signal)]);
     } catch (error) {
       if (error instanceof FailureError) throw error;
       const { message } = toFailure(error);

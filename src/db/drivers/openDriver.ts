@@ -3,7 +3,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { DriverOptions, SqlDriver } from '../driver';
 
 export async function openDriver(_options: DriverOptions): Promise<SqlDriver> {
-  const database = await openDatabaseAsync('riffle.db');
+  // By default, closing also finalizes FTS5's own statements, which FTS5 then frees again and crashes.
+  const database = await openDatabaseAsync('riffle.db', { finalizeUnusedStatementsBeforeClosing: false });
   return {
     async query(sql, parameters) {
       const statement = await database.prepareAsync(sql);
