@@ -1,9 +1,9 @@
 import type { Entitlement, PremiumStatus } from '@/domain/premium';
+import { DAY_MS } from '@/domain/time';
 
 export const LOCAL_ENTITLEMENT_KEY = 'riffle.dev.entitlement';
 
 const PRODUCT_ID = 'riffle.premium.yearly';
-const DAY_MS = 86_400_000;
 
 export function createEntitlement(status: PremiumStatus): Entitlement {
   const expiresAt = { free: null, premium: Date.now() + 365 * DAY_MS, expired: Date.now() - DAY_MS }[status];

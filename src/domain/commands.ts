@@ -1,6 +1,6 @@
 export const COMMAND_GROUPS = ['move', 'article', 'mark', 'view', 'go'] as const;
 
-export type CommandGroup = (typeof COMMAND_GROUPS)[number];
+type CommandGroup = (typeof COMMAND_GROUPS)[number];
 
 /**
  * Every keyboard command, in the order of the help screen. A shortcut is a lower-case letter, a symbol or a key

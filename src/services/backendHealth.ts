@@ -3,7 +3,7 @@ import axios, { isAxiosError } from 'axios';
 
 const TIMEOUT_MS = 8000;
 
-export type BackendHealth = 'ok' | 'unreachable' | 'unhealthy' | 'notBackend';
+type BackendHealth = 'ok' | 'unreachable' | 'unhealthy' | 'notBackend';
 
 /** Probes a candidate backend. It bypasses the API client, so that no token is sent to an unconfirmed address. */
 export async function checkBackendHealth(apiUrl: string): Promise<BackendHealth> {

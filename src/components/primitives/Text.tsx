@@ -9,7 +9,7 @@ import {
   type TextVariant,
 } from '@/theme/typography';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -2,7 +2,7 @@ import type { CommandId } from '@/domain/commands';
 
 export type CommandHandlers = Partial<Record<CommandId, () => void>>;
 
-export interface CommandBinding {
+interface CommandBinding {
   /** The sheet that the binding belongs to; `null` for a screen. */
   layerId: string | null;
   /** A fallback runs only when no other binding in its layer handles the command. */
