@@ -5,7 +5,7 @@ import type { SyncClient } from './syncClient.ts';
 
 export interface ContractTarget {
   service: ServiceId;
-  /** Signs a new device in to the account, which holds at least two unread, unstarred articles. */
+  /** Returns an empty client of the account, which holds at least two unread, unstarred articles. */
   signIn: () => Promise<SyncClient>;
   /** A feed that the service can fetch, and that the account is not subscribed to. */
   getFeedUrl: () => string;
