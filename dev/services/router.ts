@@ -53,14 +53,14 @@ export function createRouter(protocol: Protocol, users: readonly StandInUser[], 
     const loggedRequest = { method: request.method, url: request.url, body: getBodyText(request) };
     user.requests.push(loggedRequest);
     await user.faults.onRequest?.(loggedRequest);
-    const { delayMs, refusal, status, body, retryAfterSeconds } = user.faults;
+    const { delayMs, refusal, status, body, headers, retryAfterSeconds } = user.faults;
     if (delayMs) await delay(delayMs, undefined, { ref: false });
     if (refusal) throw protocol.refuse(refusal, wireRequest);
     if (status !== undefined || body !== undefined) {
       throw new Reply(
         status ?? 200,
         body,
-        retryAfterSeconds ? { 'Retry-After': `${retryAfterSeconds}` } : {},
+        retryAfterSeconds ? { ...headers, 'Retry-After': `${retryAfterSeconds}` } : headers,
       );
     }
     return {

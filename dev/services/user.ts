@@ -15,6 +15,8 @@ export interface Faults {
   status?: number;
   /** The `Retry-After` header that goes with `status`. */
   retryAfterSeconds?: number;
+  /** Other headers that go with `status`. */
+  headers?: Record<string, string>;
   /** Answers every request with this body, and with HTTP 200 unless `status` is set. */
   body?: unknown;
   delayMs?: number;

@@ -5,7 +5,7 @@ import { ApiError } from '../http/apiError.ts';
 const MAX_DETAIL_LENGTH = 200;
 /** Services report a feed that they could not download in the same way as one that is invalid. */
 const TRANSIENT_DETAIL_PATTERN =
-  /timed? ?out|temporar|try (?:again|later)|too (?:slow|many requests)|network|connect|resolve|\b(?:429|50[0234])\b/i;
+  /timed? ?out|temporar|try (?:again|later)|too (?:slow|many requests)|network|connect|resolve|dial tcp|database|\b(?:429|50[0234])\b/i;
 
 /** A rate limit on the backend's address or OAuth client, which holds for every user of that server. */
 export class SharedLimitError extends ApiError {}

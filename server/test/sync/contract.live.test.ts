@@ -20,18 +20,33 @@ function listVariables(service: ServiceId) {
 async function readAccountState({ device, tokenRef }: SyncClient) {
   const client = new SyncClient(device, tokenRef);
   await client.sync();
-  return { tree: client.tree!.digest, unread: client.listUnreadIds().sort(), starred: client.listStarredIds().sort() };
+  return {
+    tree: client.tree!.digest,
+    unread: client.listUnreadIds().sort(),
+    starred: client.listStarredIds().sort(),
+  };
 }
 
 const environment = { ...process.env };
-const services = SERVICE_IDS.filter((service) => listVariables(service).some(({ name }) => environment[name]));
+const services = SERVICE_IDS.filter((service) =>
+  listVariables(service).some(({ name }) => environment[name]),
+);
 if (services.length === 0) {
-  const lines = SERVICE_IDS.map((service) => `  ${listVariables(service).map(({ name }) => name).join(' ')}`);
-  throw new Error(`No live server is configured. Set the variables of at least one line:\n${lines.join('\n')}`);
+  const lines = SERVICE_IDS.map(
+    (service) =>
+      `  ${listVariables(service)
+        .map(({ name }) => name)
+        .join(' ')}`,
+  );
+  throw new Error(
+    `No live server is configured. Set the variables of at least one line:\n${lines.join('\n')}`,
+  );
 }
 
 describe.each(services)('%s', (service) => {
-  const login = Object.fromEntries(listVariables(service).map(({ field, name }) => [field, environment[name] ?? '']));
+  const login = Object.fromEntries(
+    listVariables(service).map(({ field, name }) => [field, environment[name] ?? '']),
+  );
   const serverUrl = parseServerUrl(login.serverUrl ?? '');
   let server: TestServer | undefined;
   let sites: SampleSites | undefined;
@@ -41,7 +56,9 @@ describe.each(services)('%s', (service) => {
   beforeAll(async () => {
     if (!environment.RIFFLE_LIVE_FEED_URL && SERVICES[service].capabilities.subscribe) {
       if (!LOOPBACK_HOSTS.includes(serverUrl?.hostname ?? '')) {
-        throw new Error(`Set RIFFLE_LIVE_FEED_URL to a feed that ${service} can fetch and is not subscribed to.`);
+        throw new Error(
+          `Set RIFFLE_LIVE_FEED_URL to a feed that ${service} can fetch and is not subscribed to.`,
+        );
       }
       sites = await startSampleSites();
     }
@@ -51,7 +68,10 @@ describe.each(services)('%s', (service) => {
       outboundPolicy: () => ({ service: serverUrl ? [serverUrl.host] : [], content: [] }),
     });
     const device = await server.registerDevice();
-    const { status, body } = await device.post(code ? '/session/oauth/exchange' : '/session/test', { service, ...login });
+    const { status, body } = await device.post(code ? '/session/oauth/exchange' : '/session/test', {
+      service,
+      ...login,
+    });
     expect(status, body.message).toBe(200);
     session = new SyncClient(device, body.tokenRef);
     initialState = await readAccountState(session);
@@ -63,7 +83,9 @@ describe.each(services)('%s', (service) => {
       // Articles may arrive on a real account while the tests run.
       const { unread, ...state } = await readAccountState(session);
       const unreadIds = new Set(unread);
-      expect({ ...state, unread: initialState.unread.filter((id) => unreadIds.has(id)) }).toEqual(initialState);
+      expect({ ...state, unread: initialState.unread.filter((id) => unreadIds.has(id)) }).toEqual(
+        initialState,
+      );
     } finally {
       await server?.close();
       await sites?.close();

@@ -19,6 +19,8 @@ export interface Dialect extends Pick<
   maxIdsPerMark: number;
   hasOneFolderPerFeed?: boolean;
   isSortedByArrival?: boolean;
+  /** Read items are listed as a stream of their own, not by the `it` filter. */
+  hasReadStream?: boolean;
   /** The continuation is an item id, and the server discards the first row of the page that it starts. */
   dropsFirstRow?: boolean;
   /** `user-info` reports the same id for every user. */
@@ -75,6 +77,7 @@ export const THE_OLD_READER: Dialect = {
   maxItemsPerPage: 1000,
   maxIdsPerMark: 200,
   hasExpiringLogin: true,
+  hasReadStream: true,
   hasOneFolderPerFeed: true,
 };
 
@@ -88,6 +91,7 @@ export const BAZQUX: Dialect = {
   maxItemsPerPage: 1000,
   maxIdsPerMark: 1000,
   hasExpiringLogin: true,
+  hasReadStream: true,
   hasConstantUserId: true,
   classifyFailure: ({ headers }) =>
     String(headers['x-bq-loginerrorreason']).endsWith('Expired')

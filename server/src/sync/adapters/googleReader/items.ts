@@ -80,14 +80,17 @@ function toArticle(api: ReaderApi, item: z.infer<typeof itemSchema>): ServiceArt
   };
 }
 
-function toStreamFilter(query: ArticleQuery): { s: string; xt?: string; it?: string; ot?: number } {
+function toStreamFilter(
+  { dialect }: ReaderApi,
+  query: ArticleQuery,
+): { s: string; xt?: string; it?: string; ot?: number } {
   switch (query.kind) {
     case 'unread':
       return { s: query.feedId ?? READING_LIST, xt: STATES.read };
     case 'starred':
       return { s: STATES.starred };
     case 'read':
-      return { s: READING_LIST, it: STATES.read };
+      return dialect.hasReadStream ? { s: STATES.read } : { s: READING_LIST, it: STATES.read };
     case 'new':
       return { s: READING_LIST, ot: Math.floor(query.afterSequence / 1e6) || undefined };
   }
@@ -99,12 +102,14 @@ export async function listItems(
   page: PageRequest,
 ): Promise<ArticlePage> {
   const { streamIdIn, maxItemsPerPage, hasSmallQuota, isSortedByArrival } = api.dialect;
-  const { s: streamId, ...filter } = toStreamFilter(query);
+  const { s: streamId, ...filter } = toStreamFilter(api, query);
+  // Unless new items sort first, a small page may hold none of them.
+  const needsFullPage = hasSmallQuota || (query.kind === 'new' && !isSortedByArrival);
   const path = streamIdIn === 'path' ? `stream/contents/${encodeURIComponent(streamId)}` : 'stream/contents';
   const response = await api.read(itemsSchema, path, {
     ...filter,
     s: streamIdIn === 'query' ? streamId : undefined,
-    n: hasSmallQuota ? maxItemsPerPage : Math.min(page.size, maxItemsPerPage),
+    n: needsFullPage ? maxItemsPerPage : Math.min(page.size, maxItemsPerPage),
     c: page.token,
   });
   const articles = response.items.map((item) => toArticle(api, item));
@@ -122,7 +127,7 @@ export async function listItemIds(api: ReaderApi, set: IdSetName): Promise<IdLis
   const { maxIdsPerPage, dropsFirstRow } = api.dialect;
   let isCapped = false;
   async function fetchPage(token: string | null): Promise<IdPage> {
-    const query = { ...toStreamFilter({ kind: set }), n: maxIdsPerPage, c: token };
+    const query = { ...toStreamFilter(api, { kind: set }), n: maxIdsPerPage, c: token };
     const response = await api.read(itemRefsSchema, 'stream/items/ids', query);
     const ids = response.itemRefs.map(({ id }) => id);
     isCapped = ids.length >= maxIdsPerPage;
