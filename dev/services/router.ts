@@ -38,7 +38,8 @@ function applyWriteFaults({ faults }: StandInUser, kind: 'marks' | undefined): v
 function lookUpFeed(catalog: FeedSeed[], feedUrl: string): FeedSeed {
   const known = catalog.find((feed) => feed.feedUrl === feedUrl);
   if (known) return { ...known, folders: [] };
-  return { title: new URL(feedUrl).hostname, feedUrl, articles: GENERATED_BACKLOG_SIZE };
+  const { hostname, origin } = new URL(feedUrl);
+  return { title: hostname, feedUrl, siteUrl: `${origin}/`, articles: GENERATED_BACKLOG_SIZE };
 }
 
 /** Serves one protocol, with authentication and fault injection in front of its routes. */

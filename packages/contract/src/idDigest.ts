@@ -5,7 +5,7 @@
  */
 
 export const CHECKSUM_MODULUS = 2 ** 32;
-export const MAX_BUCKET_COUNT = 256;
+export const MAX_BUCKET_COUNT = 320;
 const IDS_PER_BUCKET = 64;
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const DIGITS_PER_CHECKSUM = 6;

@@ -38,6 +38,16 @@ export class ServiceGateway {
     @Inject(SERVER_OPTIONS) private readonly options: ServerOptions,
   ) {}
 
+  async resolveFeedUrl(caller: Caller, url: string): Promise<string> {
+    try {
+      return (await this.outbound.sendRequest({ url, purpose: 'content', callerAddress: caller.address }))
+        .finalUrl;
+    } catch (error) {
+      if (error instanceof ApiError) return url;
+      throw error;
+    }
+  }
+
   /** Without `secret`, requests are anonymous. */
   createHttp(caller: Caller, { service, serverUrl }: ServiceLocation, secret?: Secret): ServiceHttp {
     const adapter = ADAPTERS[service];

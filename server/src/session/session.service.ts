@@ -130,6 +130,7 @@ export class SessionService {
       client,
       http,
       accountKey: `${service} ${serverUrl} ${userId}`,
+      resolveFeedUrl: (feedUrl) => this.gateway.resolveFeedUrl(caller, feedUrl),
     };
   }
 }

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@riffle/contract';
 import { toPlainText } from '@riffle/feeds/formats/plainText';
 import { ApiError } from '../http/apiError.ts';
 
-const MAX_DETAIL_LENGTH = 200;
+const MAX_DETAIL_LENGTH = 500;
 /** Services report a feed that they could not download in the same way as one that is invalid. */
 const TRANSIENT_DETAIL_PATTERN =
   /timed? ?out|temporar|try (?:again|later)|too (?:slow|many requests)|network|connect|resolve|dial tcp|database|\b(?:429|50[0234])\b/i;
@@ -20,8 +20,10 @@ export function hasUpstreamStatus(error: unknown, ...statuses: number[]): boolea
 
 /** Appends a service's own explanation to `summary`, without any URL, which can be private. */
 export function appendDetail(summary: string, detail: string | null | undefined): string {
-  const text = toPlainText(detail ?? '').replace(/\S*:\/\/\S*/g, 'that address');
-  return text ? `${summary}: ${text.slice(0, MAX_DETAIL_LENGTH)}` : `${summary}.`;
+  const text = toPlainText(detail?.slice(0, MAX_DETAIL_LENGTH) ?? '')
+    .replace(/ \[\w+:\/\/\S*/g, '')
+    .replace(/\S*:\/\/\S*[^\s,.;:]/g, 'its address');
+  return text ? `${summary}: ${text}` : `${summary}.`;
 }
 
 export function createSubscribeError(serviceName: string, detail: string | null): ApiError {

@@ -26,16 +26,16 @@ describe.each(SERVICE_IDS)('%s', (service) => {
 });
 
 describe.each([
-  { service: 'ttrss', articleCount: 300, secondPage: '"skip":190' },
-  { service: 'readeck', articleCount: 200, secondPage: 'offset=90' },
-  { service: 'instapaper', articleCount: 600, secondPage: 'offset=490' },
-  { service: 'wallabag', articleCount: 600, secondPage: 'page=2' },
-  { service: 'miniflux', articleCount: 10_100, secondPage: 'offset=9990' },
-  { service: 'freshrss', articleCount: 100_100, secondPage: '&c=' },
-] as const)('the paged unread list of $service', ({ service, articleCount, secondPage }) => {
+  { service: 'ttrss', pageSize: 200, secondPage: '"skip":190' },
+  { service: 'readeck', pageSize: 100, secondPage: 'offset=90' },
+  { service: 'instapaper', pageSize: 500, secondPage: 'offset=490' },
+  { service: 'wallabag', pageSize: 500, secondPage: 'page=2' },
+  { service: 'miniflux', pageSize: 10_000, secondPage: 'offset=9990' },
+  { service: 'freshrss', pageSize: 100_000, secondPage: '&c=' },
+] as const)('the paged unread list of $service', ({ service, pageSize, secondPage }) => {
   async function createPagedAccount(beforeSecondPage?: () => void) {
     const account = await context.createAccount(service, {
-      feeds: [{ title: 'Busy', articles: articleCount }],
+      feeds: [{ title: 'Busy', articles: pageSize + 100 }],
     });
     account.user.faults.onRequest = ({ url, body }) =>
       (url + body).includes(secondPage) && beforeSecondPage?.();
@@ -51,7 +51,7 @@ describe.each([
 
   it('is incomplete when rows of its first page are removed before the second', async () => {
     const { user, client } = await createPagedAccount(() =>
-      user.setRead(user.listUnreadIds().slice(-130, -100), true),
+      user.setRead(user.listUnreadIds().slice(pageSize - 30, pageSize), true),
     );
     expect((await client.compare(true)).unread!.isComplete).toBe(false);
   });

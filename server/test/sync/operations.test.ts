@@ -1,5 +1,6 @@
 import { SERVICES } from '@riffle/contract';
 import { describe, expect, it } from 'vitest';
+import { startLoopbackServer } from '../support/loopbackServer.ts';
 import {
   expectSameState,
   FEED_SERVICE_IDS,
@@ -47,6 +48,20 @@ it("does not report the service's timeout on a feed as a refusal", async () => {
       user.faults.body = { numResults: 0, error: 'cURL error 28: Operation timed out' };
   };
   await expect(client.applyOperation(SUBSCRIBE)).rejects.toMatchObject({ code: 'upstream_error' });
+});
+
+it.each([
+  ['removes', 'redirects to a subscribed feed', '/moved', 1],
+  ['keeps', 'is another feed of the same site', '/comments', 2],
+])('%s a new subscription that %s', async (_outcome, _description, path, expectedCount) => {
+  const site = await startLoopbackServer(({ url }, response) =>
+    response.writeHead(url === '/moved' ? 301 : 200, { Location: '/feed' }).end(),
+  );
+  const { user, client } = await context.createAccount('freshrss', {});
+  await client.applyOperation({ ...SUBSCRIBE, feedUrl: `${site.url}/feed` });
+  const { feed } = await client.applyOperation({ ...SUBSCRIBE, feedUrl: site.url + path });
+  expect(user.listFeeds()).toHaveLength(expectedCount);
+  expect(feed!.id).toBe(user.listFeeds().at(-1)!.id);
 });
 
 it('files a feed on the retry of a subscribe that failed halfway', async () => {

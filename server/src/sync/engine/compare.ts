@@ -10,7 +10,9 @@ import type { Connection } from './connection.ts';
 import { normalizeArticles } from './normalize.ts';
 
 async function compareSet(client: ServiceClient, set: IdSetName, digest: string): Promise<SetDifference> {
-  const { ids, isComplete, truncatedFeedIds = [] } = await client.listIds(set);
+  const list = await client.listIds(set);
+  // A list is usually incomplete because it changed between two pages, so it is read once more.
+  const { ids, isComplete, truncatedFeedIds = [] } = list.isComplete ? list : await client.listIds(set);
   return { buckets: findDifferingBuckets(ids, digest), isComplete, truncatedFeedIds };
 }
 

@@ -10,6 +10,8 @@ export interface Connection {
   http: ServiceHttp;
   /** The same for one user of one server, across sign-ins. */
   accountKey: string;
+  /** Returns the URL at the end of a feed's redirects, or `feedUrl` if the backend cannot fetch it. */
+  resolveFeedUrl(feedUrl: string): Promise<string>;
 }
 
 /** Runs `action`, and runs it once more with a renewed token if the service refuses the stored one. */

@@ -61,6 +61,27 @@ async function fileFeed(
   return describeFeed(await readTree(connection.client), feed.id);
 }
 
+function findFeedByUrl(feeds: RemoteFeed[], feedUrl: string): RemoteFeed | undefined {
+  const urlKey = getUrlKey(feedUrl);
+  return feeds.find((feed) => getUrlKey(feed.feedUrl) === urlKey);
+}
+
+/**
+ * A service stores a redirected feed under its final URL, so a repeated subscribe can add it again under the
+ * first. Returns the subscription that is kept.
+ */
+async function removeRedirectedDuplicate(
+  connection: Connection,
+  previousFeeds: RemoteFeed[],
+  feed: RemoteFeed,
+): Promise<RemoteFeed> {
+  const siteFeeds = previousFeeds.filter(({ siteUrl }) => siteUrl !== null && siteUrl === feed.siteUrl);
+  if (siteFeeds.length === 0 || previousFeeds.some(({ id }) => id === feed.id)) return feed;
+  const original = findFeedByUrl(siteFeeds, await connection.resolveFeedUrl(feed.feedUrl));
+  if (original) await requireEdit(connection, 'unsubscribe')(feed);
+  return original ?? feed;
+}
+
 async function subscribe(
   connection: Connection,
   tree: RemoteTree,
@@ -69,16 +90,16 @@ async function subscribe(
 ): Promise<OperationResponse> {
   const { service, client } = connection;
   const folders = await resolveFolders(connection, tree, ref ? [ref] : []);
-  const urlKey = getUrlKey(feedUrl);
-  const existing = tree.feeds.find((feed) => getUrlKey(feed.feedUrl) === urlKey);
+  const existing = findFeedByUrl(tree.feeds, feedUrl);
   const feedId = existing?.id ?? (await requireEdit(connection, 'subscribe')(feedUrl, folders[0] ?? null));
   if (feedId === null) return EMPTY_RESPONSE;
 
   const subscribedTree = existing ? tree : await readTree(client);
-  const response = describeFeed(subscribedTree, feedId);
-  if (!response.feed) throw new ApiError('upstream_error', `${service.name} does not list the new feed yet.`);
-  if (folders.length === 0 || !service.capabilities.moveFeed) return response;
-  return fileFeed(connection, subscribedTree, response.feed, folders);
+  const listedFeed = describeFeed(subscribedTree, feedId).feed;
+  if (!listedFeed) throw new ApiError('upstream_error', `${service.name} does not list the new feed yet.`);
+  const feed = await removeRedirectedDuplicate(connection, tree.feeds, listedFeed);
+  if (folders.length === 0 || !service.capabilities.moveFeed) return describeFeed(subscribedTree, feed.id);
+  return fileFeed(connection, subscribedTree, feed, folders);
 }
 
 async function saveArticle(

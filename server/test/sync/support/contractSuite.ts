@@ -76,6 +76,12 @@ export function defineContractTests({ service, signIn, getFeedUrl }: ContractTar
     expect(await client.compare(true)).toMatchObject({ unread: expected, starred: expected });
   });
 
+  it('brings the same unread articles in a first sync with a priority feed', async () => {
+    otherClient.priorityFeedIds = [client.articles.get(client.listUnreadIds().at(-1)!)!.feedId];
+    await otherClient.sync();
+    expect(otherClient.listUnreadIds().sort()).toEqual(client.listUnreadIds().sort());
+  });
+
   it('returns the same article by id as in a page', async () => {
     const [{ id, feedId, title, url, contentHtml, isRead, isStarred }] = [...client.articles.values()];
     expect(await client.fetchArticles([id])).toMatchObject([

@@ -11,7 +11,7 @@ import type {
 } from '../../adapter.ts';
 import { readErrorDetail, type Params, type RateLimit, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders } from '../shared/authentication.ts';
-import { lenient, optionalText, text } from '../shared/fields.ts';
+import { lenient, optionalText, streamOrigin, text } from '../shared/fields.ts';
 import { collectIds, reachesSyncedArticles, toStateChange } from '../shared/paging.ts';
 import { createEditor, getTree } from './tree.ts';
 
@@ -38,8 +38,7 @@ const entriesSchema = z.array(
       canonical: links,
       alternate: links,
       visual: lenient(z.object({ url: optionalText })),
-      // A page saved from the web has no origin.
-      origin: lenient(z.object({ streamId: z.string() })),
+      origin: streamOrigin,
       published: lenient(z.number()),
       crawled: z.number(),
       unread: z.boolean(),
@@ -47,7 +46,7 @@ const entriesSchema = z.array(
     })
     .transform((entry): ServiceArticle => ({
       id: entry.id,
-      feedId: entry.origin?.streamId ?? 'web',
+      feedId: entry.origin,
       title: entry.title,
       url: entry.canonical?.[0]?.href ?? entry.alternate?.[0]?.href ?? null,
       author: entry.author,

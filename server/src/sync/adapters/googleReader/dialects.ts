@@ -38,8 +38,8 @@ export const FRESHRSS: Dialect = {
   streamIdIn: 'query',
   maxIdsPerPage: 100_000,
   maxItemsPerPage: 1000,
-  // PHP's default `max_input_vars` is 1,000, and it counts the other form fields too.
-  maxIdsPerMark: 500,
+  // On SQLite, marking 1,000 items takes several seconds.
+  maxIdsPerMark: 200,
   hasOneFolderPerFeed: true,
   isSortedByArrival: true,
   dropsFirstRow: true,

@@ -15,6 +15,7 @@ import {
   optionalText,
   remoteId,
   secondsTime,
+  streamOrigin,
   text,
 } from '../shared/fields.ts';
 import {
@@ -45,7 +46,7 @@ const itemSchema = z.object({
   enclosure: links,
   summary: body,
   content: body,
-  origin: z.object({ streamId: z.string() }),
+  origin: streamOrigin,
   categories: z.array(z.string()),
 });
 const itemsSchema = z.object({ items: z.array(itemSchema), continuation });
@@ -65,7 +66,7 @@ function toArticle(api: ReaderApi, item: z.infer<typeof itemSchema>): ServiceArt
   const states = item.categories.map(normalizeStreamId);
   return {
     id: toShortId(api, item.id),
-    feedId: item.origin.streamId,
+    feedId: item.origin,
     title: api.restoreEscapes(item.title),
     url: item.canonical?.[0]?.href ?? item.alternate?.[0]?.href ?? null,
     author: api.restoreEscapes(item.author),

@@ -56,10 +56,8 @@ export async function getTree(api: ReaderApi): Promise<RemoteTree> {
 async function subscribe(api: ReaderApi, feedUrl: string): Promise<string | null> {
   const { numResults, streamId, error } = await api.quickAdd(quickAddSchema, feedUrl);
   if (numResults > 0 && streamId) return streamId;
-  if (!error || !ALREADY_SUBSCRIBED_PATTERN.test(error))
-    throw createSubscribeError(api.http.serviceName, error);
-  // FreshRSS ends the message with the URL that it resolved.
-  return (await listFeeds(api)).find((feed) => error.endsWith(` ${feed.feedUrl}`))?.id ?? null;
+  if (ALREADY_SUBSCRIBED_PATTERN.test(error ?? '')) return null;
+  throw createSubscribeError(api.http.serviceName, error);
 }
 
 async function moveFeed(api: ReaderApi, feed: RemoteFeed, folders: FolderRef[]): Promise<void> {

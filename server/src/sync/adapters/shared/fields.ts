@@ -28,6 +28,12 @@ export const optionalText = lenient(z.string());
 /** Missing text is empty. */
 export const text = optionalText.transform((value) => value ?? '');
 
+/** The feed id of an item. A page saved from the web has none, and gets one that no tree lists. */
+export const streamOrigin = z
+  .object({ streamId: z.string().optional() })
+  .optional()
+  .transform((origin) => origin?.streamId ?? 'web');
+
 export function isImageType(mimeType: string | null): boolean {
   return mimeType?.startsWith('image') ?? false;
 }
