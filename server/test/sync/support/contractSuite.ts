@@ -47,7 +47,9 @@ export function defineContractTests({ service, signIn, getFeedUrl }: ContractTar
   }
 
   async function listTestFeeds() {
-    return (await client.readTree()).feeds.filter(({ feedUrl }) => feedUrl === getFeedUrl());
+    // Debian's Tiny Tiny RSS stores a feed's URL without its port.
+    const storedUrls = [getFeedUrl(), getFeedUrl().replace(/:\d+/, '')];
+    return (await client.readTree()).feeds.filter(({ feedUrl }) => storedUrls.includes(feedUrl));
   }
 
   async function subscribeTestFeed(folder: FolderRef | null = null) {
