@@ -14,6 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./MockModal'));
 jest.mock('expo-font', () => ({ ...jest.requireActual<object>('expo-font'), isLoaded: () => true }));
+jest.mock('react-native-webview', () => jest.requireActual('./MockWebView'));
 jest.mock('@/services/haptics');
 jest.mock('@/services/announce');
 jest.mock('expo-key-event', () => {
