@@ -1,6 +1,44 @@
-import { expect, test } from './support/fixtures';
-import { swipeRight } from './support/gestures';
+import { expect, relaunch, test } from './support/fixtures';
+import { scrollByTouch, swipeRight } from './support/gestures';
 import { buildArticles, chooseMarkOption, getArticleRow, HOUR_MS, openSeededList } from './support/listFlows';
+import { setPremiumStatus } from './support/premium';
+import {
+  createAction,
+  expectArticle,
+  getArticleContent,
+  getArticleFrame,
+  getButton,
+  getModeOption,
+  getSampleImageUrl,
+  LONG_CONTENT,
+  publishPage,
+  readScrollOffset,
+  recordAppLinks,
+  shareWith,
+  startReading,
+} from './support/readerFlows';
+
+test('check 3: a feed set to Web mode opens its articles in Web mode after a relaunch', async ({
+  page,
+  backend,
+}) => {
+  const articles = ['First', 'Second'].map((title) => ({
+    title,
+    url: publishPage(backend, `<h1>${title} page</h1>`),
+  }));
+  const pageHeading = page.getByTestId('web-frame').contentFrame().getByRole('heading');
+  await startReading(page, backend, articles);
+  await getModeOption(page, 'Web').tap();
+  await expect(pageHeading).toHaveText('First page');
+  await getButton(page, 'Back').tap();
+  await expect(getArticleRow(page, 'First')).toHaveAccessibleName(/, Read,/);
+
+  await relaunch(page);
+  await getArticleRow(page, 'Second').tap();
+
+  await expect(pageHeading).toHaveText('Second page');
+  await expect(getModeOption(page, 'Web')).toBeChecked();
+});
 
 test('check 4: "older than 1 day" marks only articles published more than 24 hours ago', async ({
   page,
@@ -27,6 +65,46 @@ test('check 5: "Mark below read" on the 4th of 10 marks 5 to 10 only', async ({ 
   await expect.poll(listUnreadTitles).toEqual(['Story 1', 'Story 2', 'Story 3', 'Story 4']);
 });
 
+test('check 7: choosing Text mode without premium opens Premium', async ({ page, backend }) => {
+  await startReading(page, backend, [{ title: 'First' }]);
+
+  await getModeOption(page, 'Text').tap();
+
+  await expect(page.getByTestId('premium-screen')).toBeVisible();
+});
+
+test('check 8: Text mode falls back to Article mode, unsaved, when the server answers 500', async ({
+  page,
+  backend,
+}) => {
+  await setPremiumStatus(page, 'premium');
+  await page.route('**/extract?*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await startReading(page, backend, [
+    { title: 'First', contentHtml: '<p>Feed text</p>', url: publishPage(backend, '') },
+  ]);
+  const feedText = getArticleContent(page).getByText('Feed text');
+
+  await getModeOption(page, 'Text').tap();
+
+  await expect(page.getByTestId('toast')).toContainText("Couldn't extract text");
+  await expect(getModeOption(page, 'Article')).toBeChecked();
+  await expect(feedText).toBeVisible();
+  await relaunch(page);
+  await expect(feedText).toBeVisible();
+});
+
+test('check 9: a URL action passes the encoded URL to its handler', async ({ page, backend }) => {
+  await setPremiumStatus(page, 'premium');
+  await page.goto('/actions');
+  await createAction(page, 'URL action', { Name: 'Open in X', 'URL template': 'x://open?u={url_encoded}' });
+  await startReading(page, backend, [{ title: 'First', url: 'https://tides.example/a?b=1&c=2' }]);
+  const appLinks = await recordAppLinks(page);
+
+  await shareWith(page, 'Open in X');
+
+  await expect.poll(() => appLinks).toEqual(['x://open?u=https%3A%2F%2Ftides.example%2Fa%3Fb%3D1%26c%3D2']);
+});
+
 test('check 10: system reduced motion turns Reduce motion on and locks it', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/settings');
@@ -36,4 +114,23 @@ test('check 10: system reduced motion turns Reduce motion on and locks it', asyn
   await reduceMotion.click({ force: true });
 
   await expect(reduceMotion).toBeChecked();
+});
+
+test('check 11: after a force-quit the same article opens at the same offset', async ({ page, backend }) => {
+  // The image has no dimensions, so the text moves when it loads.
+  const contentHtml = `<img src="${getSampleImageUrl(backend)}">${LONG_CONTENT}`;
+  await startReading(page, backend, [{ title: 'First' }, { title: 'Second', contentHtml }]);
+  await getButton(page, 'Next article').tap();
+  await expectArticle(page, 'Second');
+  await expect(getArticleContent(page).locator('img')).toHaveJSProperty('complete', true);
+  await scrollByTouch(page, getArticleFrame(page), 400);
+  await scrollByTouch(page, getArticleFrame(page), 400);
+  const offset = await readScrollOffset(page);
+  expect(offset).toBeGreaterThan(600);
+
+  await relaunch(page);
+
+  await expectArticle(page, 'Second');
+  await expect(getArticleContent(page).locator('img')).toHaveJSProperty('complete', true);
+  await expect.poll(() => readScrollOffset(page)).toBe(offset);
 });

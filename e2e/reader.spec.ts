@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { renderDocument } from '../src/components/reader/document/documentShell';
+import { buildWebViewScript } from '../src/components/reader/document/webViewScript';
 import { expect, relaunch, test } from './support/fixtures';
 import { scrollByTouch, swipeLeft, swipeRight } from './support/gestures';
-import { getArticleRow } from './support/listFlows';
+import { getArticleRow, seedLibrary } from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
 import {
   expectAccessibleInBothSchemes,
@@ -10,6 +12,7 @@ import {
   getArticleFrame,
   getButton,
   getModeOption,
+  getSampleImageUrl,
   LONG_CONTENT,
   publishPage,
   readScrollOffset,
@@ -73,7 +76,7 @@ test.describe('moving between articles', () => {
 
   test('keys work while the article has focus', async ({ page, backend }) => {
     await startReading(page, backend, THREE_ARTICLES);
-    await getArticleContent(page).getByText('Paragraph 2 ').click();
+    await getArticleContent(page).getByText('Paragraph 2 has').click();
 
     await page.keyboard.press('s');
     await expect(getButton(page, 'Unstar')).toBeVisible();
@@ -110,11 +113,8 @@ test.describe('moving between articles', () => {
 
 test.describe('Article mode', () => {
   test('wide content fits the screen, in Inter', async ({ page, backend }) => {
-    const imageUrl = backend.sites.feeds
-      .flatMap((feed) => feed.articles)
-      .find((article) => article.imageUrl)!.imageUrl;
     const table = `<table><tr>${'<td>Measurement</td>'.repeat(12)}</tr></table>`;
-    const contentHtml = `<img src="${imageUrl}" width="2400" height="1200">${WIDE_CODE}${table}<p>${'x'.repeat(200)}</p>`;
+    const contentHtml = `<img src="${getSampleImageUrl(backend)}" width="2400" height="1200">${WIDE_CODE}${table}<p>${'x'.repeat(200)}</p>`;
     await startReading(page, backend, [{ title: 'Wide', contentHtml }]);
     const main = getArticleContent(page).locator('main');
 
@@ -252,10 +252,11 @@ test.describe('links to an article', () => {
     await expect(openedPage).toHaveURL(url);
     await openedPage.close();
 
-    await startReading(otherDevice, backend, [
-      ...THREE_ARTICLES,
-      { title: 'Spring tide', url },
-      { title: 'Neap tide' },
+    await seedLibrary(otherDevice, backend, [
+      {
+        title: 'Tides',
+        articles: [...THREE_ARTICLES, { title: 'Spring tide', url }, { title: 'Neap tide' }],
+      },
     ]);
     await otherDevice.goto(link);
     await expectArticle(otherDevice, 'Spring tide');
@@ -271,5 +272,57 @@ test.describe('links to an article', () => {
     await getButton(page, 'Go to Sources').click();
 
     await expect(page.getByRole('tab', { name: /^Sources/, selected: true })).toBeVisible();
+  });
+});
+
+test.describe("the document of a phone's web view", () => {
+  /** Returns a live list of the messages that the document posts to the app. */
+  async function loadDocument(page: Page, body: string, offset = 0) {
+    const messages: unknown[] = [];
+    await page.exposeFunction('postToApp', (json: string) => messages.push(JSON.parse(json)));
+    await page.evaluate('window.ReactNativeWebView = { postMessage: (json) => postToApp(json) }');
+    const script = { source: buildWebViewScript(offset), nonce: 'test-nonce' };
+    await page.setContent(renderDocument({ styles: 'pre { overflow-x: auto }', body, script }));
+    return messages;
+  }
+
+  test("restores its offset, while its policy alone stops the content's scripts", async ({ page }) => {
+    await loadDocument(
+      page,
+      `<script>${PAYLOAD}</script><img src="data:," onerror="${PAYLOAD}">${LONG_CONTENT}`,
+      700,
+    );
+
+    await expect.poll(() => page.evaluate(() => scrollY)).toBe(700);
+    expect(await page.title()).toBe('');
+  });
+
+  test('follows a footnote itself, and passes other links to the app', async ({ page }) => {
+    const messages = await loadDocument(
+      page,
+      `<a href="#note">1</a>${LONG_CONTENT}<a id="note" href="https://tides.example/">Source</a>`,
+    );
+
+    await page.getByRole('link', { name: '1' }).click();
+    await expect(page.getByText('Source')).toBeInViewport();
+    await page.getByText('Source').click();
+
+    await expect.poll(() => messages).toEqual([{ type: 'link', url: 'https://tides.example/' }]);
+  });
+
+  test('blocks the swipe only for a touch in wide code', async ({ page }) => {
+    const messages = await loadDocument(page, `${WIDE_CODE}<p>Prose</p>`);
+
+    await page.locator('pre').tap();
+    await page.getByText('Prose').tap();
+
+    await expect
+      .poll(() => messages)
+      .toMatchObject([
+        { isSwipeBlocked: true },
+        { type: 'touchEnd' },
+        { isSwipeBlocked: false },
+        { type: 'touchEnd' },
+      ]);
   });
 });

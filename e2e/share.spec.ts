@@ -7,6 +7,7 @@ import {
   createAction,
   expectAccessibleInBothSchemes,
   getButton,
+  getSampleImageUrl,
   shareWith,
   startReading,
 } from './support/readerFlows';
@@ -26,10 +27,9 @@ async function submitSmtpSettings(page: Page, settings: SmtpSettings) {
 }
 
 test('the share sheet copies the URL and the image', async ({ page, backend }) => {
-  const { imageUrl } = backend.sites.feeds
-    .flatMap((feed) => feed.articles)
-    .find((article) => article.imageUrl)!;
-  await startReading(page, backend, [{ ...ARTICLE, contentHtml: `<img src="${imageUrl}">` }]);
+  await startReading(page, backend, [
+    { ...ARTICLE, contentHtml: `<img src="${getSampleImageUrl(backend)}">` },
+  ]);
 
   await getButton(page, 'Share').click();
   await expectAccessibleInBothSchemes(page);

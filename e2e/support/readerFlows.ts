@@ -2,9 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { DevBackend } from '../../dev/server';
 import type { ArticleSeed } from '../../dev/services/seed';
-import { addSyncedAccount } from './accountFlows';
 import { expectAccessible } from './fixtures';
-import { getArticleRow, getArticleRows } from './listFlows';
+import { getArticleRows, openSeededList } from './listFlows';
 
 export const LONG_CONTENT = Array.from(
   { length: 60 },
@@ -38,20 +37,11 @@ export async function expectArticle(page: Page, title: string) {
   await expect(getArticleFrame(page)).toBeInViewport({ ratio: 1 });
 }
 
-export async function openArticle(page: Page, title: string) {
-  await getArticleRow(page, title).click();
-  await expectArticle(page, title);
-}
-
 /** Adds an account whose one feed holds `articles`, in list order, and opens the first of them. */
 export async function startReading(page: Page, backend: DevBackend, articles: ArticleSeed[]) {
   const now = Date.now();
   const seeds = articles.map((article, index) => ({ publishedAt: now - (index + 1) * 60_000, ...article }));
-  const user = backend.services.createUser('freshrss', {
-    feeds: [{ title: 'Tide Tables', articles: seeds }],
-  });
-  await addSyncedAccount(page, 'freshrss', user.credentials);
-  await page.goto('/list?source=all');
+  const { user } = await openSeededList(page, backend, seeds);
   await getArticleRows(page).first().click();
   await expect(getArticleContent(page).locator('header')).toBeVisible();
   return user;
@@ -99,4 +89,8 @@ export async function expectAccessibleInBothSchemes(page: Page) {
     await page.emulateMedia({ colorScheme });
     await expectAccessible(page);
   }
+}
+
+export function getSampleImageUrl({ sites }: DevBackend) {
+  return sites.feeds.flatMap((feed) => feed.articles).find((article) => article.imageUrl)!.imageUrl;
 }

@@ -30,7 +30,11 @@ export type ImportEntry = { action: ShareActionContent } | { name: string; error
 /** The rules of the editor, which imported actions must pass too. */
 export function createActionSchema(describeError: DescribeError): ObjectSchema<ShareActionContent> {
   const createTextSchema = (max: number): StringSchema =>
-    string().typeError(describeError('notText')).trim().max(max, describeError('tooLong', { max }));
+    // yup's own `trim` throws on an array or object.
+    string()
+      .typeError(describeError('notText'))
+      .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+      .max(max, describeError('tooLong', { max }));
   const createTemplateSchema = (max: number): StringSchema =>
     createTextSchema(max).test('tokens', (value, context) => {
       const token = findUnknownToken(value ?? '');

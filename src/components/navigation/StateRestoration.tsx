@@ -1,7 +1,7 @@
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { isReaderRoute, SOURCES_PATH, toSavedRoute, type SavedRoute } from '@/domain/savedRoutes';
-import { openArticle } from '@/services/articleRoutes';
+import { resumeArticle } from '@/services/articleRoutes';
 import { discardSavedRoutes, saveVisitedRoute } from '@/services/restoration';
 import { useUiStore } from '@/stores/uiStore';
 
@@ -13,7 +13,7 @@ function openSavedRoutes(launchRoute: SavedRoute): void {
   if (launchRoute.pathname !== SOURCES_PATH) router.dismissAll();
   if (tab && tab.pathname !== SOURCES_PATH) router.navigate(tab.pathname);
   for (const route of screens) {
-    if (reading && isReaderRoute(route)) openArticle(reading.articleId);
+    if (reading && isReaderRoute(route)) resumeArticle(reading.articleId);
     else router.push(route);
   }
 }
