@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
-import { TextDecoder } from 'node:util';
+import type * as NodeUtil from 'node:util';
 import { queryClient } from '@/hooks/queryClient';
 import '@/locales';
 import { setAppOptions } from '@/services/appOptions';
@@ -23,7 +23,10 @@ jest.mock('expo-key-event', () => {
 });
 
 // Under Node, @exodus/bytes assumes that the global is Node's, and not Expo's UTF-8 polyfill.
-Object.assign(globalThis, { TextDecoder });
+jest.mock('@exodus/bytes/encoding.js', () => {
+  Object.assign(globalThis, { TextDecoder: jest.requireActual<typeof NodeUtil>('node:util').TextDecoder });
+  return jest.requireActual('@exodus/bytes/encoding.js');
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { announce } from '@/services/announce';
 import { useNetworkStore } from '@/stores/networkStore';
 import { updateSettings } from '@/stores/settingsStore';
@@ -79,7 +78,7 @@ describe('the toolbars', () => {
       await scrollWebView(`${viewMode}-frame`, 400);
       await act(() => jest.advanceTimersByTimeAsync(500));
 
-      expect(getAnimatedStyle(screen.getByTestId('reader-bottom-bar'))).toMatchObject({
+      expect(screen.getByTestId('reader-bottom-bar')).toHaveStyle({
         transform: [{ translateY }],
       });
     },

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ArticleSummary } from '@/domain/articles';
@@ -31,7 +31,7 @@ function useStepAnnouncement({ id, title, feedTitle }: ArticleSummary): void {
   }, [id, title, feedTitle]);
 }
 
-export const Reader = memo(function Reader({ firstArticle }: { firstArticle: ArticleSummary }): ReactNode {
+export function Reader({ firstArticle }: { firstArticle: ArticleSummary }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const articleStyles = useArticleStyles();
@@ -105,4 +105,4 @@ export const Reader = memo(function Reader({ firstArticle }: { firstArticle: Art
       <ArticleLocation article={article} />
     </View>
   );
-});
+}

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type FocusEvent } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Platform, StyleSheet, View, type FocusEvent, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ViewMode } from '@/domain/tree';
 import { VIEW_MODES } from '@/domain/viewModes';
@@ -42,6 +42,11 @@ function isKeyboardFocus({ target }: FocusEvent): boolean {
   return Platform.OS !== 'web' || (target as unknown as Element).matches(':focus-visible');
 }
 
+function useSlideStyle(offset: `${number}%`): AnimatedStyle<ViewStyle> {
+  const duration = useReducedMotion() ? 0 : DURATION_MS.quick;
+  return useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(offset, { duration }) }] }));
+}
+
 export function ReaderToolbars({
   actions,
   mode,
@@ -54,17 +59,8 @@ export function ReaderToolbars({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTextLocked = !useGate('textMode').canEdit;
-  const duration = useReducedMotion() ? 0 : DURATION_MS.quick;
-  const hiddenPercent = useSharedValue(0);
-
-  useEffect(() => {
-    hiddenPercent.set(withTiming(isHidden ? 100 : 0, { duration }));
-  }, [isHidden, duration, hiddenPercent]);
-
-  const topSlideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${-hiddenPercent.get()}%` }] }));
-  const bottomSlideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${hiddenPercent.get()}%` }],
-  }));
+  const topSlideStyle = useSlideStyle(isHidden ? '-100%' : '0%');
+  const bottomSlideStyle = useSlideStyle(isHidden ? '100%' : '0%');
 
   const barStyle = {
     backgroundColor: colors.page,
