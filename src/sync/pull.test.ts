@@ -120,6 +120,18 @@ test('an interrupted first sync of 12,000 keeps what arrived and resumes there',
   expect(backend.listBodies('pullPage')).toHaveLength(6000 / backend.pageSize);
 });
 
+test('a mark made during a long pull is sent before its last page', async () => {
+  const { device, backend, service, feed } = await createSyncedDevice(['A']);
+  service.addArticles(feed, 3);
+  backend.pageSize = 1;
+  backend.afterRequest = () => device.markByTitle('read', 'A');
+
+  await device.sync();
+
+  const methods = backend.requests.map((request) => request.method);
+  expect(methods.slice(-4)).toEqual(['sendMarks', 'pullPage', 'pullPage', 'compareDigests']);
+});
+
 test('a first sync asks for Must Read feeds first', async () => {
   const { device, backend, feed } = await createInterruptedFirstSync(1000);
   await setFeedsMustRead(device.db, [(await device.findFeed('News')).id], true);

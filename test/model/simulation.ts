@@ -37,7 +37,7 @@ function createCrashingDriver(driver: SqlDriver) {
 /** Drives the real engine and SQLite against a stateful service, and reports each event to the oracle. */
 export class Simulation {
   private readonly oracle = new Oracle();
-  /** Keys of edits that name the transient folder, which either side may delete first. */
+  /** Keys whose feed or folder either side may have deleted first. For them, only agreement is checked. */
   private readonly contestedKeys = new Set<string>();
   private editCount = 0;
   private receiptId = 0;
@@ -100,7 +100,11 @@ export class Simulation {
   private editElsewhere(edit: ModelEdit) {
     applyEditElsewhere(this.service, edit, ++this.editCount);
     const after = readService(this.service);
-    for (const key of this.trackKeys(edit)) this.oracle.recordRemoteEdit(key, after[key]);
+    for (const key of this.trackKeys(edit)) {
+      this.oracle.recordRemoteEdit(key, after[key]);
+      // A feed or folder that is created again elsewhere is a new one, which an edit made here does not name.
+      if (edit.type === 'toggleFeed' || edit.type === 'toggleFolder') this.contestedKeys.add(key);
+    }
   }
 
   private trackKeys(edit: ModelEdit) {

@@ -76,5 +76,8 @@ export async function compareWithService(run: BackendRun): Promise<void> {
     ...(await applyDifference(run, 'read', unreadChecksums.length, unread)),
     ...(await applyDifference(run, 'starred', starredChecksums.length, starred)),
   ]);
-  if (isFullCheck) await updateAccount(db, account.id, { lastFullCheckAt: now });
+  if (!isFullCheck) return;
+  // After a truncated list, the check is backdated, so that the next pull repeats it.
+  const isComplete = unread?.isComplete !== false && starred?.isComplete !== false;
+  await updateAccount(db, account.id, { lastFullCheckAt: isComplete ? now : now - FULL_CHECK_INTERVAL_MS });
 }

@@ -4,10 +4,12 @@ import { getAccount, updateAccount } from '@/db/accounts';
 import { deleteArticles, findHeldArticles } from '@/db/articleStorage';
 import { confirmTree } from '@/db/confirmedTree';
 import { listMustReadRemoteIds } from '@/db/mustRead';
+import { listChanges } from '@/db/pendingChanges';
 import { runInTransaction } from '@/db/sqlHelpers';
 
 import type { BackendRun } from '../environment';
 import { fetchMissingArticles, storeRemoteArticles, storeRemoteStates } from './remoteArticles';
+import { sendQueue } from './sendQueue';
 
 async function storeTree(
   { db, account, notifyChange }: BackendRun,
@@ -32,14 +34,15 @@ async function deleteRemoteArticles({ db, account }: BackendRun, remoteIds: stri
   });
 }
 
-/** Pulls and stores one page. The cursor is written last, so an interrupted page is pulled again. */
-export async function pullNextPage(run: BackendRun): Promise<{ articleCount: number; hasMore: boolean }> {
-  const { cursor, treeDigest, lastSyncAt } = (await getAccount(run.db, run.account.id)) ?? run.account;
+async function requestPage(run: BackendRun, cursor: string | null): Promise<PullResponse> {
+  const { treeDigest, lastSyncAt } = (await getAccount(run.db, run.account.id)) ?? run.account;
   // Order matters only in a first sync; a later one would pay for the list on every request.
   const priorityFeedIds = lastSyncAt === null ? await listMustReadRemoteIds(run.db, run.account.id) : [];
-  const page = await run.api.pullPage({ tokenRef: run.tokenRef, cursor, treeDigest, priorityFeedIds });
+  return run.api.pullPage({ tokenRef: run.tokenRef, cursor, treeDigest, priorityFeedIds });
+}
 
-  await storeTree(run, page.tree);
+/** The cursor is written last, so an interrupted page is pulled again. */
+async function storePageArticles(run: BackendRun, page: PullResponse): Promise<void> {
   await storeRemoteArticles(run, page.articles);
   await fetchMissingArticles(run, await storeRemoteStates(run, page.states));
   await deleteRemoteArticles(run, page.deletedIds);
@@ -48,5 +51,32 @@ export async function pullNextPage(run: BackendRun): Promise<{ articleCount: num
     lastFullCheckAt: page.needsFullCheck ? null : undefined,
   });
   if (page.states.length > 0 || page.deletedIds.length > 0) run.notifyChange(['articles']);
-  return { articleCount: page.articles.length, hasMore: page.hasMore };
+}
+
+/** Stores `page` and returns the one after it. */
+async function storeAndAdvance(run: BackendRun, page: PullResponse): Promise<PullResponse> {
+  // Marks made during a long first sync go out between pages. No page may be in hand then, or its older
+  // state would overwrite theirs.
+  if ((await listChanges(run.db, { accountId: run.account.id })).length > 0) {
+    await storePageArticles(run, page);
+    await sendQueue(run, { skipsBackoff: false });
+    return requestPage(run, page.cursor);
+  }
+  const download = requestPage(run, page.cursor);
+  await Promise.all([storePageArticles(run, page), Promise.allSettled([download])]);
+  return download;
+}
+
+export async function pullAllPages(run: BackendRun): Promise<void> {
+  let articleCount = 0;
+  run.reportProgress({ phase: 'pulling', articleCount });
+  let page = await requestPage(run, run.account.cursor);
+  await storeTree(run, page.tree);
+  while (page.hasMore) {
+    articleCount += page.articles.length;
+    run.reportProgress({ phase: 'pulling', articleCount });
+    page = await storeAndAdvance(run, page);
+    await storeTree(run, page.tree);
+  }
+  await storePageArticles(run, page);
 }

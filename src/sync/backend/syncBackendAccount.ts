@@ -8,20 +8,8 @@ import { SECOND_MS } from '@/domain/time';
 import type { BackendRun, SyncRun } from '../environment';
 import { isPullDue } from '../schedule';
 import { compareWithService } from './compare';
-import { pullNextPage } from './pull';
+import { pullAllPages } from './pull';
 import { sendQueue } from './sendQueue';
-
-async function pullAllPages(run: BackendRun): Promise<void> {
-  let articleCount = 0;
-  for (let hasMore = true; hasMore;) {
-    run.reportProgress({ phase: 'pulling', articleCount });
-    const page = await pullNextPage(run);
-    articleCount += page.articleCount;
-    hasMore = page.hasMore;
-    // Marks made during a long first sync should not wait for its end.
-    if (hasMore) await sendQueue(run, { skipsBackoff: false });
-  }
-}
 
 /** Sends the queue, then pulls if a pull is due. Returns whether it pulled. */
 export async function syncBackendAccount(baseRun: SyncRun, serviceId: ServiceId): Promise<boolean> {
