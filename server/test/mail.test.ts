@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline, Readable } from 'node:stream';
+import tls, { type ConnectionOptions } from 'node:tls';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startSmtpSink, type SmtpSinkOptions } from '../../dev/mail/smtpSink.ts';
 import { createDeviceClient } from '../../dev/server/deviceClient.ts';
@@ -91,6 +92,25 @@ describe('POST /mail/test', () => {
     expect((await shared.device.post('/mail/test', { ...settings, security })).body.code).toBe(
       'certificate_untrusted',
     );
+  });
+
+  test.each(['tls', 'starttls'])('logs in with %s if the authority is trusted', async (security) => {
+    const { key, cert, authorityCert } = await createPrivateCertificate();
+    const { connect } = tls;
+    const connectTrusting = (options: ConnectionOptions, listener: () => void) =>
+      connect({ ...options, ca: authorityCert }, listener);
+    const spy = vi.spyOn(tls, 'connect').mockImplementation(connectTrusting as typeof connect);
+    onTestFinished(() => spy.mockRestore());
+    const { settings } = await startSink({
+      serverOptions: {
+        key,
+        cert,
+        secure: security === 'tls',
+        disabledCommands: [],
+        allowInsecureAuth: false,
+      },
+    });
+    expect((await shared.device.post('/mail/test', { ...settings, security })).status).toBe(200);
   });
 
   test('sends no password if STARTTLS is required and not offered', async () => {

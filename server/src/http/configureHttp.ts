@@ -18,6 +18,7 @@ const compressResponse = compression({
   // A small window keeps the encoder's memory low when many sync pages are in flight.
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 18 } },
   level: 3,
+  chunkSize: 128 * 1024,
 });
 
 /** yup validates every element even of an array over its maximum length, which would block the event loop. */

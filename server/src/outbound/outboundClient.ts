@@ -7,6 +7,7 @@ import { SERVER_OPTIONS, type ServerOptions } from '../options.ts';
 import type { OutboundPurpose } from './allowList.ts';
 import { toNetworkError } from './networkErrors.ts';
 import { OutboundGuard } from './outboundGuard.ts';
+import { readBody } from './readBody.ts';
 import {
   followRedirect,
   isRedirect,
@@ -43,18 +44,6 @@ export interface OutboundResponse extends HopResponse {
   finalUrl: string;
   /** There was at least one redirect, and each was permanent. */
   isPermanentRedirect: boolean;
-}
-
-async function readBody(stream: AsyncIterable<Buffer>, maxBytes: number): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes)
-      throw new ApiError('response_too_large', `The response is larger than ${maxBytes} bytes.`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks, byteCount);
 }
 
 @Injectable()
