@@ -5,7 +5,7 @@ import { Client, escapeIdentifier } from 'pg';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop: () => Promise<void>;
 }

@@ -1,8 +1,9 @@
 import { Controller, Get, Ip, Query } from '@nestjs/common';
 import type { DiscoverResponse } from '@riffle/contract';
 import { discoverQuerySchema, discoverResponseSchema } from '@riffle/contract/schemas';
-import { discoverFeeds } from '@riffle/feeds/discovery';
+import { discoverFeeds, type FetchedDocument } from '@riffle/feeds/discovery';
 import { FeedError } from '@riffle/feeds/errors';
+import { looksLikeFeed } from '@riffle/feeds/feed';
 import { MAX_FEED_BYTES } from '@riffle/feeds/limits';
 import { ApiError } from '../http/apiError.ts';
 import { Endpoint } from '../http/openApi.ts';
@@ -11,7 +12,14 @@ import { RateLimit } from '../rateLimit/rateLimits.ts';
 
 const FETCH_TIMEOUT_MS = 10_000;
 const SEARCH_TIMEOUT_MS = 25_000;
+const MAX_SCANNED_PAGE_BYTES = 3 * 1024 * 1024;
 const ACCEPT = 'application/atom+xml, application/rss+xml, application/feed+json, text/html;q=0.9, */*;q=0.8';
+
+/** Scanning a page for links blocks the event loop in proportion to its size. */
+function truncatePage(document: FetchedDocument): FetchedDocument {
+  if (looksLikeFeed(document.bytes, document.contentType)) return document;
+  return { ...document, bytes: document.bytes.subarray(0, MAX_SCANNED_PAGE_BYTES) };
+}
 
 /** Replaces the message of a `FeedError`, which can quote the URL. */
 function toApiError({ code }: Pick<FeedError, 'code'>): ApiError {
@@ -34,13 +42,15 @@ export class DiscoverController {
   ): Promise<DiscoverResponse> {
     const deadline = Date.now() + SEARCH_TIMEOUT_MS;
     const feeds = await discoverFeeds(query.url, (url) =>
-      this.fetcher.fetchDocument({
-        url,
-        callerAddress,
-        headers: { accept: ACCEPT },
-        timeoutMs: Math.min(FETCH_TIMEOUT_MS, deadline - Date.now()),
-        maxBytes: MAX_FEED_BYTES,
-      }),
+      this.fetcher
+        .fetchDocument({
+          url,
+          callerAddress,
+          headers: { accept: ACCEPT },
+          timeoutMs: Math.min(FETCH_TIMEOUT_MS, deadline - Date.now()),
+          maxBytes: MAX_FEED_BYTES,
+        })
+        .then(truncatePage),
     ).catch((error: unknown) => {
       throw error instanceof FeedError ? toApiError(error) : error;
     });

@@ -1,6 +1,6 @@
 import { Reflector } from '@nestjs/core';
 
-export interface RateLimitRule {
+interface RateLimitRule {
   /** The number of requests allowed in one window. */
   limit: number;
   windowSeconds: number;
