@@ -3,7 +3,8 @@ import { hasErrorCode, hasUpstreamStatus } from '../serviceErrors.ts';
 import type { Cursor } from './cursor.ts';
 
 const READ_HISTORY_MS = 30 * 86_400_000;
-const PAGE_SIZE = 500;
+/** Large, because the time that a service takes for a page depends little on its size. */
+const PAGE_SIZE = 1000;
 /** Small, so that a new account shows its first articles quickly. */
 const FIRST_PAGE_SIZE = 100;
 /** The first page of an incremental sync is usually empty or holds only known articles. */
@@ -30,7 +31,7 @@ async function fetchPage(
     return { articles, nextToken: nextToken === page.token ? null : nextToken };
   } catch (error) {
     if (hasErrorCode(error, 'response_too_large') && page.size > SMALL_PAGE_SIZE) {
-      return fetchPage(client, query, { ...page, size: SMALL_PAGE_SIZE });
+      return fetchPage(client, query, { ...page, size: Math.ceil(page.size / 5) });
     }
     // A cursor outlives the service's own page token, and the list then starts again.
     if (page.token !== null && hasUpstreamStatus(error, 400, 410)) {
