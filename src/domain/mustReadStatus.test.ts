@@ -73,11 +73,13 @@ test('is stale after the clock is set back', () => {
   expect(listKinds({ now: NOW - 2 * HOUR_MS })).toEqual(['stale']);
 });
 
-test('counts a pull in progress as a caveat, but not as a problem', () => {
-  const status = getStatus({ pullingAccountIds: [1] });
-
-  expect(status.caveats).toMatchObject([{ kind: 'syncing' }]);
-  expect(listProblems(status)).toEqual([]);
+test.each<[string, Partial<MustReadInput>]>([
+  ['syncing', { pullingAccountIds: [1] }],
+  ['stale', { now: NOW + 2 * HOUR_MS }],
+  ['queuedFeeds', { pendingChanges: [SUBSCRIBE] }],
+])('%s is a caveat, but not a problem', (kind, overrides) => {
+  expect(listKinds(overrides)).toEqual([kind]);
+  expect(listProblems(getStatus(overrides))).toEqual([]);
 });
 
 test('reports being offline once for all accounts, and still asks for a sign-in', () => {

@@ -8,6 +8,7 @@ import { HOUR_MS, SECOND_MS } from './time';
 import type { Feed } from './tree';
 
 const RECENT_SYNC_WINDOW_MS = HOUR_MS;
+const ROUTINE_KINDS: readonly Caveat['kind'][] = ['syncing', 'neverSynced', 'stale', 'uncheckedFeeds'];
 
 export type AccountCaveat = { account: Account } & (
   | { kind: 'needsSignIn' | 'syncing' | 'rateLimited' | 'neverSynced' }
@@ -109,7 +110,9 @@ export function getMustReadStatus(input: MustReadInput): MustReadStatus {
   };
 }
 
-/** Returns the caveats that deserve a warning. A sync in progress resolves itself. */
+/** Returns the caveats that deserve a warning: those that the next sync cannot be expected to resolve. */
 export function listProblems({ caveats }: MustReadStatus): Caveat[] {
-  return caveats.filter(({ kind }) => kind !== 'syncing');
+  return caveats.filter((caveat) =>
+    caveat.kind === 'queuedFeeds' ? caveat.hasFailed : !ROUTINE_KINDS.includes(caveat.kind),
+  );
 }

@@ -78,8 +78,7 @@ export function listTreeRows(
 
   function appendChildren(branch: Branch, folderId: number | null, parentKey: string, depth: number): void {
     for (const child of branch.folders) {
-      // An empty folder stays visible, or a new one would vanish as it is made.
-      if (child.subtreeFeeds.length > 0 && !child.subtreeFeeds.some(isFeedVisible)) continue;
+      if (mode === 'unread' && !child.subtreeFeeds.some(isFeedVisible)) continue;
       const { folder } = child;
       const summary = summarizeGroup(getSourceKey({ kind: 'folder', id: folder.id }), child);
       rows.push({ ...summary, kind: 'folder', parentKey, depth, branch: child });

@@ -14,7 +14,7 @@ import { useAccounts } from './useAccounts';
 import { useCurrentTime } from './useCurrentTime';
 import { useLibraryQuery } from './useLibraryQuery';
 import { useRuntime } from './useRuntime';
-import { usePullingAccountIds } from './useSyncProgress';
+import { usePullingAccountIds } from './usePullingAccountIds';
 import { useTree } from './useTree';
 
 const HEADLINE_COUNT = 2;

@@ -1,11 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { SyncProgress } from '@/sync/environment';
 import { useRuntime } from './useRuntime';
 
 type ProgressByAccountId = ReadonlyMap<number, SyncProgress>;
 
-function useSelectedProgress<Selected>(select: (progress: ProgressByAccountId) => Selected): Selected {
+export function useSelectedProgress<Selected>(select: (progress: ProgressByAccountId) => Selected): Selected {
   const { engine } = useRuntime();
   const subscribe = useCallback((listener: () => void) => engine.addListener('progress', listener), [engine]);
   return useSyncExternalStore(subscribe, () => select(engine.getProgress()));
@@ -19,10 +18,4 @@ export function useSyncProgress(accountId: number): SyncProgress | undefined {
 /** Whether any account is fetching articles now. */
 export function useIsPulling(): boolean {
   return useSelectedProgress((progress) => [...progress.values()].some(({ phase }) => phase !== 'sending'));
-}
-
-export function usePullingAccountIds(): number[] {
-  return useSelectedProgress(
-    useShallow((progress) => [...progress].flatMap(([id, { phase }]) => (phase === 'sending' ? [] : id))),
-  );
 }

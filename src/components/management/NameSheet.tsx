@@ -7,7 +7,7 @@ import { TextField } from '@/components/primitives/TextField';
 import { getRowName, type AccountRow, type FeedRow, type FolderRow } from '@/domain/sourceRows';
 import { useTreeEdit } from '@/hooks/useTreeEdit';
 import { describeError } from '@/locales/describeError';
-import { setRowsCollapsed } from '@/stores/sourcesLayoutStore';
+import { setRowsCollapsed, setSourcesMode } from '@/stores/sourcesLayoutStore';
 
 export type NameTarget =
   { kind: 'rename'; row: FeedRow | FolderRow } | { kind: 'createFolder'; row: AccountRow | FolderRow };
@@ -22,14 +22,21 @@ export function NameSheet({
   const initialName = kind === 'rename' ? getRowName(row) : '';
   const [text, setText] = useState(initialName);
   const [error, setError] = useState<string>();
-  const edit = useTreeEdit({ onSuccess: props.onClose, onError: (cause) => setError(describeError(cause)) });
+  const edit = useTreeEdit({ onSuccess: finishEdit, onError: (cause) => setError(describeError(cause)) });
   const name = text.trim();
   const isDirty = name !== initialName;
+
+  function finishEdit(): void {
+    props.onClose();
+    if (kind === 'rename') return;
+    // A collapsed parent or the unread mode would hide the new, empty folder.
+    setRowsCollapsed([row.key], false);
+    setSourcesMode('all');
+  }
 
   function submitName(): void {
     if (edit.isPending || edit.isSuccess) return;
     if (kind === 'rename' && !isDirty) return props.onClose();
-    if (kind === 'createFolder') setRowsCollapsed([row.key], false);
     edit.mutate({ ...target, name });
   }
 

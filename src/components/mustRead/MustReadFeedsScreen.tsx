@@ -66,7 +66,8 @@ export function MustReadFeedsScreen(): ReactNode {
   const checkedEntries = entries.filter(({ key }) => checkedKeys.has(key));
   const additions = checkedEntries.filter((entry) => !entry.isMustRead);
   const removals = checkedEntries.filter((entry) => entry.isMustRead);
-  const memberCount = entries.filter(({ kind, isMustRead }) => kind === 'feed' && isMustRead).length;
+  const feedEntries = entries.filter(({ kind }) => kind === 'feed');
+  const memberCount = feedEntries.filter((entry) => entry.isMustRead).length;
   const canCheckMore = checkedEntries.length === 0 || visibleEntries.some(({ key }) => !checkedKeys.has(key));
 
   function toggleChecked({ key }: MembershipEntry): void {
@@ -102,7 +103,12 @@ export function MustReadFeedsScreen(): ReactNode {
   return (
     <Screen
       testID="must-read-feeds-screen"
-      header={<Header title={t('manage.title')} subtitle={t('manage.memberCount', { count: memberCount })} />}
+      header={
+        <Header
+          title={t('manage.title')}
+          subtitle={t('manage.memberCount', { memberCount, count: feedEntries.length })}
+        />
+      }
       footer={
         checkedEntries.length > 0 && (
           <View style={styles.buttons}>

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleList } from '@/components/list/ArticleList';
+import { Chip } from '@/components/primitives/Chip';
 import { Header } from '@/components/primitives/Header';
-import { IconButton } from '@/components/primitives/IconButton';
 import { Screen } from '@/components/primitives/Screen';
 import { listProblems } from '@/domain/mustReadStatus';
 import type { Source } from '@/domain/scope';
@@ -31,8 +31,8 @@ export function MustReadScreen(): ReactNode {
           subtitle={hasFeeds ? t('subtitle', { unreadCount, count: status.feedCount }) : undefined}
         >
           {hasFeeds && (
-            <IconButton
-              icon="options-outline"
+            <Chip
+              icon="flash-outline"
               label={t('chooseFeeds')}
               onPress={() => router.navigate('/must-read-feeds')}
             />

@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from '@/components/skeletons/Skeleton';
 import type { AccountBranch } from '@/domain/sourceTree';
 import { useGate } from '@/hooks/useGate';
 import { useRuntime } from '@/hooks/useRuntime';
-import { usePullingAccountIds } from '@/hooks/useSyncProgress';
+import { usePullingAccountIds } from '@/hooks/usePullingAccountIds';
 import { setSourcesMode } from '@/stores/sourcesLayoutStore';
 import { SPACE } from '@/theme';
 
@@ -23,7 +23,7 @@ function Guidance({
 }): ReactNode {
   return (
     <View style={styles.placeholder}>
-      <View accessible>
+      <View accessible style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
         {message ? <Text color="muted">{message}</Text> : null}
       </View>
@@ -50,7 +50,7 @@ function NoFeedsGuidance(): ReactNode {
   );
 }
 
-/** Says why an expanded account shows no rows, and what to do next. */
+/** Says why an expanded account shows no feeds, and what to do next. */
 export function AccountPlaceholder({
   branch: { account, subtreeFeeds },
 }: {
@@ -95,6 +95,7 @@ export function AccountPlaceholder({
 
 const styles = StyleSheet.create({
   placeholder: { gap: SPACE.md, padding: SPACE.md },
+  texts: { gap: SPACE.xxs },
   skeleton: { gap: SPACE.xl, padding: SPACE.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -64,11 +64,12 @@ function Tile({ tileKey, unreadCount, gate }: TileProps): ReactNode {
         },
       ]}
     >
+      <Text variant="label">{title}</Text>
       <View style={styles.figureLine}>
         {isLocked ? (
           <>
-            <Icon name="lock-closed" size={13} color="accentText" />
-            <Text variant="label" color="accentText">
+            <Icon name="lock-closed" size={13} color="muted" />
+            <Text variant="label" weight="regular" color="muted">
               {t('common:premium')}
             </Text>
           </>
@@ -78,11 +79,8 @@ function Tile({ tileKey, unreadCount, gate }: TileProps): ReactNode {
           </Text>
         )}
       </View>
-      <Text variant="caption" weight="semibold" color="muted">
-        {title}
-      </Text>
       <View style={styles.icon}>
-        <IconDisc name={icon} tone={tone} size={28} />
+        <IconDisc name={icon} tone={tone} size={26} />
       </View>
     </SelectablePressable>
   );
@@ -111,5 +109,5 @@ const styles = StyleSheet.create({
     minHeight: 24,
     paddingRight: SPACE.xl,
   },
-  icon: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  icon: { position: 'absolute', bottom: SPACE.sm, right: SPACE.sm },
 });

@@ -41,7 +41,9 @@ export const TreeCell = memo(function TreeCell({ row, isLastOfAccount }: TreeCel
           >
             {isAccount ? <AccountTreeRow row={row} /> : <FeedOrFolderRow row={row} />}
             {isOpenAccount && <AccountProgress accountId={row.branch.account.id} />}
-            {isOpenAccount && isLastOfAccount && <AccountPlaceholder branch={row.branch} />}
+            {isOpenAccount && (isLastOfAccount || row.branch.subtreeFeeds.length === 0) && (
+              <AccountPlaceholder branch={row.branch} />
+            )}
           </View>
         </View>
       </SwipeRow>

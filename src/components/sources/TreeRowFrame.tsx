@@ -2,6 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/primitives/Text';
+import { useLongPress } from '@/components/primitives/useLongPress';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
 import { SelectionContext } from '@/components/selection/selectionStore';
 import { closeSwipeRow } from '@/components/swipe/swipeStore';
@@ -52,6 +53,8 @@ export function TreeRowFrame({ row, name, spokenDetails, leading, children }: Tr
     openSheet({ kind: 'menu', row });
   }
 
+  const longPressProps = useLongPress(openMenu);
+
   /** Left collapses the row or else selects its parent, and right expands it, as in any tree. */
   function moveSideways(shouldExpand: boolean): void {
     const togglesRow = isExpanded === !shouldExpand;
@@ -90,7 +93,7 @@ export function TreeRowFrame({ row, name, spokenDetails, leading, children }: Tr
         }
         unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
         onPress={() => closeSwipeRow() || openList({ source })}
-        onLongPress={openMenu}
+        {...longPressProps}
         getCommands={getCommands}
         radius={RADIUS.input}
         style={[styles.row, { paddingLeft: indent + (leading ? 0 : SIZE.touchTarget) }]}
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 48,
     paddingRight: SIZE.touchTarget,
     paddingVertical: SPACE.sm,
   },
