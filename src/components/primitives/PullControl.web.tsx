@@ -13,10 +13,12 @@ const INDICATOR_SIZE = 40;
 const TRIGGER_OFFSET = 56;
 const PULL_RESISTANCE = 0.5;
 
+type Point = Record<'pageX' | 'pageY', number>;
+
 /** react-native-web's `RefreshControl` does nothing. A scroll view passes itself to its control as `children`. */
 export function PullControl({ refreshing, onRefresh, style, children }: RefreshControlProps): ReactNode {
   const { colors } = useTheme();
-  const startRef = useRef<{ pageX: number; pageY: number }>(undefined);
+  const startRef = useRef<Point>(undefined);
   const [pullOffset, setPullOffset] = useState(0);
   const offset = refreshing ? TRIGGER_OFFSET : pullOffset;
   const isTriggered = pullOffset === TRIGGER_OFFSET;
@@ -28,17 +30,17 @@ export function PullControl({ refreshing, onRefresh, style, children }: RefreshC
     startRef.current = canPull && !refreshing ? nativeEvent.touches[0] : undefined;
   }
 
-  function continuePull({ nativeEvent }: GestureResponderEvent): void {
+  /** Returns the indicator's offset for `touch`. A move upwards or sideways cancels the pull. */
+  function trackTouch(touch: Point | undefined): number {
     const start = startRef.current;
-    const touch = nativeEvent.touches[0];
-    if (!start || !touch) return;
+    if (!start || !touch) return 0;
     const distance = touch.pageY - start.pageY;
     if (distance < Math.abs(touch.pageX - start.pageX)) startRef.current = undefined;
-    setPullOffset(startRef.current ? Math.min(distance * PULL_RESISTANCE, TRIGGER_OFFSET) : 0);
+    return startRef.current ? Math.min(distance * PULL_RESISTANCE, TRIGGER_OFFSET) : 0;
   }
 
-  function endPull(): void {
-    if (isTriggered) onRefresh?.();
+  function endPull({ nativeEvent }: GestureResponderEvent): void {
+    if (trackTouch(nativeEvent.changedTouches[0]) === TRIGGER_OFFSET) onRefresh?.();
     setPullOffset(0);
   }
 
@@ -46,7 +48,7 @@ export function PullControl({ refreshing, onRefresh, style, children }: RefreshC
     <View
       style={[styles.container, style]}
       onTouchStart={startPull}
-      onTouchMove={continuePull}
+      onTouchMove={({ nativeEvent }) => setPullOffset(trackTouch(nativeEvent.touches[0]))}
       onTouchEnd={endPull}
       onTouchCancel={() => setPullOffset(0)}
     >
