@@ -12,11 +12,12 @@ interface ScratchDatabase {
 
 /** Returns `DATABASE_URL`, or else the local `riffle_dev`, by socket if there is one, since that needs no password. */
 export function getDevDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
-  const url = new URL(`postgresql://${encodeURIComponent(PGUSER)}@localhost:${PGPORT}/riffle_dev`);
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const port = process.env.PGPORT ?? '5432';
+  const username = process.env.PGUSER ?? userInfo().username;
+  const url = new URL(`postgresql://${encodeURIComponent(username)}@localhost:${port}/riffle_dev`);
   const host =
-    PGHOST ?? SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${PGPORT}`));
+    process.env.PGHOST ?? SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${port}`));
   if (host) url.searchParams.set('host', host);
   return url.href;
 }
