@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, relaunch, test } from './support/fixtures';
 import { setPremiumStatus } from './support/premium';
 import { CUSTOM_PAGE_COLOR, expectPageColor, fillCustomTheme, PAGE_COLORS } from './support/settingsFlows';
 
@@ -48,6 +48,12 @@ test.describe('after expiry', () => {
     await page.getByRole('button', { name: 'Renew Premium' }).click();
 
     await expectPageColor(page, CUSTOM_PAGE_COLOR);
+  });
+
+  test('the theme stays reverted after a relaunch', async ({ page }) => {
+    await relaunch(page);
+
+    await expectPageColor(page, PAGE_COLORS.Light);
   });
 
   test('the theme editor shows the saved theme, read-only', async ({ page }) => {

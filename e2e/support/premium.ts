@@ -16,7 +16,9 @@ export async function setPremiumStatus(page: Page, status: PremiumStatus) {
   }
   await page.addInitScript(
     ({ key, json }) => {
-      if (window === window.top && localStorage.getItem(key) === null) localStorage.setItem(key, json);
+      // Sandboxed frames and about:blank have no storage.
+      if (window !== window.top || location.protocol === 'about:') return;
+      if (localStorage.getItem(key) === null) localStorage.setItem(key, json);
     },
     { key: LOCAL_ENTITLEMENT_KEY, json: JSON.stringify(createEntitlement(status)) },
   );
