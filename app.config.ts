@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import packageJson from './package.json';
+import { HANDOFF_ORIGIN } from './src/domain/inboundLinks';
 import widgetStrings from './src/locales/en/widget.json';
 import { WIDGET_NAME } from './src/services/widget/widgetName';
 import { ALTERNATE_ICON_IDS, APP_ICON_COLORS, getNativeIconName, type AppIconId } from './src/theme/appIcons';
@@ -68,8 +69,8 @@ export function createAppConfig(repositoryPath: string): ExpoConfig {
       // Mods run in reverse order, so these two see what the plugins below have written.
       `${repositoryPath}/plugins/withAliasIntentFilters.ts`,
       `${repositoryPath}/plugins/withoutUnusedCapabilities.ts`,
-      // Handoff requires an origin. It only prefixes the route that passes between devices, and is never requested.
-      ['expo-router', { sitemap: false, headOrigin: 'https://riffle.invalid' }],
+      `${repositoryPath}/plugins/withHandoffLaunch.ts`,
+      ['expo-router', { sitemap: false, headOrigin: HANDOFF_ORIGIN }],
       'expo-background-task',
       ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
       'expo-font',

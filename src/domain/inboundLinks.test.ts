@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { resolveInboundLink } from './inboundLinks';
+import { HANDOFF_ORIGIN, resolveInboundLink } from './inboundLinks';
 
 function resolveLink(url: string, { isInitial = false, sharedText = '' } = {}) {
   return resolveInboundLink({ url, isInitial, takeSharedText: () => sharedText });
@@ -35,6 +35,12 @@ test.each([
 
 test('a launch with an already consumed share opens Sources', () => {
   expect(resolveLink('riffle://expo-sharing', { isInitial: true })).toBe('/');
+});
+
+test('a Handoff link becomes a path with its query intact', () => {
+  const path = `/article/7?url=${encodeURIComponent(FEED_URL)}`;
+
+  expect(resolveLink(HANDOFF_ORIGIN + path)).toBe(path);
 });
 
 test('an OAuth response leaves the sign-in form on screen', () => {

@@ -1,3 +1,6 @@
+/** Prefixes the route that Handoff passes between devices. It is never requested. */
+export const HANDOFF_ORIGIN = 'https://riffle.invalid';
+
 const MAX_SHARED_TEXT_LENGTH = 200;
 const FEED_LINK = /^feeds?:/i;
 const APP_LINK = /^riffle:\/{2,3}([^?#]*?)\/?(?:\?(.*))?$/i;
@@ -26,7 +29,8 @@ interface InboundLink {
 /** Maps a link from the system to a route, or to `null` if the current screen must stay. */
 export function resolveInboundLink({ url, isInitial, takeSharedText }: InboundLink): string | null {
   if (FEED_LINK.test(url)) return buildSubscribePath(url);
-  const [, path, query = ''] = APP_LINK.exec(url) ?? [];
+  const appLink = url.startsWith(`${HANDOFF_ORIGIN}/`) ? url.replace(HANDOFF_ORIGIN, 'riffle:/') : url;
+  const [, path, query = ''] = APP_LINK.exec(appLink) ?? [];
   if (path === undefined || path === 'expo-development-client') return url;
   // The open auth session consumes this response. After a cold start there is none.
   if (path === 'oauth') return isInitial ? '/oauth' : null;

@@ -67,6 +67,12 @@ describe('the iOS project', () => {
     expect(readAppInfo().NSUserActivityTypes).toContain('$(PRODUCT_BUNDLE_IDENTIFIER).expo.index_route');
   });
 
+  test('opens a continued Handoff activity as a link', () => {
+    expect(readText('ios/Riffle/AppDelegate.swift')).toMatch(
+      /continue userActivity: NSUserActivity,[^}]*self\.application\(application, open: url/,
+    );
+  });
+
   test('permits the background task', () => {
     expect(readAppInfo()).toMatchObject({
       UIBackgroundModes: expect.arrayContaining(['processing']),

@@ -36,7 +36,8 @@ export function RootStack(): ReactNode {
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',
           // Leaves the hiding of covered screens to `RetainedScreen`.
-          presentation: IS_WEB ? 'transparentModal' : 'card',
+          // On iOS an explicit `card` would open behind a sheet route.
+          presentation: IS_WEB ? 'transparentModal' : undefined,
         }}
       >
         <Stack.Screen name="(tabs)" />
