@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { WebView, WebViewMessageEvent, WebViewNavigation } from 'react-native-webview';
 import { openContentLink } from '@/services/share/appLinks';
 import { requestKeyCapture } from '@/stores/keyCaptureStore';
@@ -9,6 +9,9 @@ import type { ArticleFrameProps } from './frameProps';
 import { ReaderWebView } from './ReaderWebView';
 import { useSwipeHandlers } from './usePageSwipe';
 import { runNextCommand, useScrollCommands } from './useScrollCommands';
+
+const PAUSE_MEDIA_SCRIPT =
+  "document.querySelectorAll('audio, video').forEach((media) => media.pause()); true;";
 
 /** The web view holds only its own document, so no other page can reach its message channel. */
 function shouldStartLoad({ url }: WebViewNavigation): boolean {
@@ -37,6 +40,10 @@ function ArticleWebView({
   useScrollCommands(isActive, (request) =>
     webViewRef.current?.injectJavaScript(`scrollArticle(${JSON.stringify(request)}); true;`),
   );
+
+  useEffect(() => {
+    if (!isActive) webViewRef.current?.injectJavaScript(PAUSE_MEDIA_SCRIPT);
+  }, [isActive]);
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
     const message: WebViewMessage = JSON.parse(nativeEvent.data);

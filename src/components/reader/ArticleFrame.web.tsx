@@ -35,10 +35,11 @@ function StyledFrame({ title, styles, markup, isActive, getOffset, onScroll }: A
     return () => controller.abort();
   }, [frameDocument]);
 
-  // Keys go nowhere after a frame is removed while it has focus.
   useLayoutEffect(() => {
     if (!isActive) return;
     return () => {
+      frameDocument?.querySelectorAll<HTMLMediaElement>('audio, video').forEach((media) => media.pause());
+      // Keys go nowhere after a frame is removed while it has focus.
       if (frameDocument?.hasFocus()) window.focus();
     };
   }, [frameDocument, isActive]);

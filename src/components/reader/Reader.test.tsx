@@ -1,5 +1,7 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Head from 'expo-router/head';
+import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,6 +13,7 @@ import { setPremiumStatus } from '../../../test/ui/billing';
 import { pressButton } from '../../../test/ui/render';
 import { getArticleHtml, renderReader, scrollWebView } from '../../../test/ui/renderReader';
 
+jest.mock('expo-router/head', () => jest.fn(() => null));
 jest.mock('@/services/fontUrl', () => ({ loadFontUrl: async () => '' }));
 
 afterEach(() => useNetworkStore.setState({ isOnline: true }));
@@ -162,4 +165,20 @@ test('Web mode says that the device is offline, and loads the page on reconnecti
   act(() => useNetworkStore.setState({ isOnline: true }));
 
   expect(screen.getByTestId('web-frame')).toBeTruthy();
+});
+
+test("the route gains the article's URL, and only iOS publishes it for Handoff", async () => {
+  const { view } = await renderReader();
+
+  await waitFor(() => expect(view.getSearchParams()).toMatchObject({ url: 'https://news.example/1' }));
+
+  const tags = jest.mocked(Head).mock.lastCall?.[0].children as ReactElement[] | undefined;
+  expect(tags?.map((tag) => tag.props)).toEqual(
+    Platform.OS === 'ios'
+      ? expect.arrayContaining([
+          { property: 'og:url', content: 'https://news.example/1' },
+          { property: 'expo:handoff', content: 'true' },
+        ])
+      : undefined,
+  );
 });
