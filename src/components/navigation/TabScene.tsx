@@ -1,10 +1,14 @@
-import { useIsFocused } from 'expo-router';
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 /** Browsers keep an inactive tab in the document, where its controls would still take keyboard focus. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const { key } = useRoute();
+  // The active tab loses focus under a sheet route, but must stay visible behind it.
+  const isActiveTab = useNavigationState((state) => state.routes[state.index]?.key === key);
+  const isHidden = !isActiveTab && Platform.OS === 'web';
   return <View style={[styles.scene, isHidden && styles.hidden]}>{children}</View>;
 }
 
