@@ -176,6 +176,14 @@ test('a long press previews an article without marking it read', async ({ page, 
   await expect(getArticleRow(page, 'Tides')).toHaveAccessibleName(/, Unread, Starred,/);
 });
 
+test('a secondary click opens the menu of a row', async ({ page, backend }) => {
+  await openSeededList(page, backend, [{ title: 'Tides' }]);
+
+  await getArticleRow(page, 'Tides').click({ button: 'right' });
+
+  await expect(page.getByTestId('article-menu')).toContainText('Tides');
+});
+
 test('a mouse drags a row out as its link and title, and swipes it to the right', async ({
   page,
   backend,

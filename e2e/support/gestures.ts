@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 interface Point {
   x: number;
@@ -8,6 +8,15 @@ interface Point {
 const MOVE_STEP_COUNT = 10;
 /** A finger that lifts without resting starts a fling, and Chromium swallows the tap that follows one. */
 const REST_SECONDS = 0.2;
+
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** Sessions stay attached, because detaching one also ends the page's offline emulation. */
+async function getSession(page: Page) {
+  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  return session;
+}
 
 /** Waits until `locator` is visible and still, and returns the point at `widthFraction` of its middle line. */
 async function getTouchPoint(locator: Locator, widthFraction: number) {
@@ -19,7 +28,7 @@ async function getTouchPoint(locator: Locator, widthFraction: number) {
 
 /** Moves a finger from `start` to `end`. The events go through the browser's real input pipeline. */
 async function dragFinger(page: Page, start: Point, end: Point) {
-  const session = await page.context().newCDPSession(page);
+  const session = await getSession(page);
   for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
     const fraction = step / MOVE_STEP_COUNT;
     await session.send('Input.dispatchTouchEvent', {
@@ -29,7 +38,6 @@ async function dragFinger(page: Page, start: Point, end: Point) {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }
 
 export async function swipeRight(page: Page, locator: Locator) {
@@ -48,12 +56,11 @@ export async function scrollByTouch(page: Page, locator: Locator, distance: numb
 
 /** Holds a finger on `locator` until a sheet opens. */
 export async function longPress(page: Page, locator: Locator) {
-  const session = await page.context().newCDPSession(page);
+  const session = await getSession(page);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
     touchPoints: [await getTouchPoint(locator, 0.4)],
   });
   await page.getByRole('dialog').waitFor();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }

@@ -3,7 +3,14 @@ import { listAccounts } from '@/db/accounts';
 import { getArticleSummary } from '@/db/articleLists';
 import type { Database } from '@/db/schema';
 import { hasSource } from '@/db/sourceExistence';
-import { hasListRoute, isReaderRoute, LIST_PATH, recordRoute, type SavedRoute } from '@/domain/savedRoutes';
+import {
+  hasListRoute,
+  isReaderRoute,
+  LIST_PATH,
+  recordRoute,
+  SOURCES_PATH,
+  type SavedRoute,
+} from '@/domain/savedRoutes';
 import type { ArticlePosition, Scope, Source } from '@/domain/scope';
 import { getSourceKey } from '@/domain/sourceKey';
 import { saveUiState, useUiStore } from '@/stores/uiStore';
@@ -31,7 +38,8 @@ async function canRestoreRoute(db: Database, route: SavedRoute): Promise<boolean
 
 async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
   const { routes } = useUiStore.getState();
-  if (routes.length === 0) return (await listAccounts(db)).length === 0 ? [{ pathname: '/accounts' }] : [];
+  const isOnSources = routes.every(({ pathname }) => pathname === SOURCES_PATH);
+  if (isOnSources && (await listAccounts(db)).length === 0) return [{ pathname: '/accounts' }];
   const results = await Promise.all(routes.map((route) => canRestoreRoute(db, route)));
   return results.includes(false) ? routes.slice(0, results.indexOf(false)) : routes;
 }

@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACE, useTheme } from '@/theme';
 import { PressableCard } from '../primitives/Card';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { useLongPress } from '../primitives/useLongPress';
 
 const HIGHLIGHTED_RANK_COUNT = 3;
 
@@ -29,6 +30,7 @@ export const HotLinkRow = memo(function HotLinkRow({
 }: HotLinkRowProps): ReactNode {
   const { t } = useTranslation('hotLinks');
   const { colors } = useTheme();
+  const longPressProps = useLongPress(() => onOpenMenu(link));
   const { domain } = link;
   const isHighlighted = rank <= HIGHLIGHTED_RANK_COUNT;
   const counts = [t('feedCount', { count: link.feedCount }), t('linkCount', { count: link.linkCount })];
@@ -38,7 +40,7 @@ export const HotLinkRow = memo(function HotLinkRow({
       <PressableCard
         label={[`${rank}. ${domain}`, ...counts, t('topPage', { address })].join(', ')}
         onPress={() => onOpen(link)}
-        onLongPress={() => onOpenMenu(link)}
+        {...longPressProps}
         testID={`hot-link-row-${domain}`}
         style={styles.card}
       >

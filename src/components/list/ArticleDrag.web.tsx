@@ -20,7 +20,7 @@ function startDrag(event: DragEvent, article: ArticleSummary): void {
 }
 
 /** A mouse drags the row in any direction but right, which is the swipe. A finger's long press is the preview. */
-export function DragArea({ article, children }: DragAreaProps): ReactNode {
+export function DragArea({ article, onContextMenu, children }: DragAreaProps): ReactNode {
   const press = useRef({ x: 0, y: 0, canDrag: true });
   return (
     <div
@@ -32,6 +32,11 @@ export function DragArea({ article, children }: DragAreaProps): ReactNode {
       onPointerMove={({ clientX, clientY, pointerType }) => {
         const isSwipe = clientX - press.current.x > Math.abs(clientY - press.current.y);
         press.current.canDrag = pointerType === 'mouse' && !isSwipe;
+      }}
+      // The swipe's gesture handler stops this event before it can bubble.
+      onContextMenuCapture={(event) => {
+        event.preventDefault();
+        if ((event.nativeEvent as PointerEvent).pointerType !== 'touch') onContextMenu();
       }}
       onDragStart={(event) => (press.current.canDrag ? startDrag(event, article) : event.preventDefault())}
     >

@@ -52,7 +52,7 @@ export const ArticleRow = memo(function ArticleRow({
   return (
     <View style={isCard && styles.cardCell}>
       <SwipeRow id={article.id} actions={listSwipeActions} radius={isCard ? RADIUS.card : 0}>
-        <DragArea article={article}>
+        <DragArea article={article} onContextMenu={() => runAction('openMenu')}>
           <Pressable
             {...pressProps}
             ref={rowRef}

@@ -18,6 +18,8 @@ import { ArticleRow } from './ArticleRow';
 
 /** In screen heights. Far enough that a fling does not reach the end of the loaded rows. */
 const PRELOAD_DISTANCE = 3;
+/** FlashList's default on phones. Its browser default is twice this, and a search redraws every one of those rows. */
+const DRAW_DISTANCE = 250;
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: SIZE.tabBarClearance };
 
 interface ArticleRowsProps {
@@ -74,6 +76,7 @@ export function ArticleRows({
       testID="article-list"
       data={articles}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       ListHeaderComponent={header}

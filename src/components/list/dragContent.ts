@@ -4,6 +4,8 @@ import { getHeadline } from '@/locales/articleText';
 
 export interface DragAreaProps {
   article: ArticleSummary;
+  /** Called for a browser's secondary click or menu key. */
+  onContextMenu(): void;
   children: ReactNode;
 }
 

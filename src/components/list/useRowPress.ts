@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Platform, type GestureResponderEvent, type PressableProps } from 'react-native';
 import type { ArticleAction } from '@/domain/articleActions';
+import { useLongPress } from '../primitives/useLongPress';
 import { closeSwipeRow } from '../swipe/swipeStore';
 
 const LONG_PRESS_MS = 400;
@@ -9,7 +10,7 @@ const PRESS_FEEDBACK_DELAY_MS = 60;
 /** A fraction of the screen's maximum force. */
 const FORCE_THRESHOLD = 0.7;
 
-/** A tap opens the article; a force press or a long press previews it; a secondary click opens its menu. */
+/** A tap opens the article; a force press or a long press previews it. */
 export function useRowPress(runAction: (action: ArticleAction) => void): Omit<PressableProps, 'style'> {
   const wasForced = useRef(false);
 
@@ -21,25 +22,15 @@ export function useRowPress(runAction: (action: ArticleAction) => void): Omit<Pr
     delayLongPress: LONG_PRESS_MS,
     unstable_pressDelay: PRESS_FEEDBACK_DELAY_MS,
     onPress: () => finishPress('open'),
-    onLongPress: () => finishPress('preview'),
-    ...Platform.select<object>({
-      ios: {
-        onTouchStart() {
-          wasForced.current = false;
-        },
-        onTouchMove({ nativeEvent }: GestureResponderEvent) {
-          if ((nativeEvent.force ?? 0) < FORCE_THRESHOLD) return;
-          finishPress('preview');
-          wasForced.current = true;
-        },
+    ...useLongPress(() => finishPress('preview')),
+    ...(Platform.OS === 'ios' && {
+      onTouchStart() {
+        wasForced.current = false;
       },
-      web: {
-        onContextMenu(event: GestureResponderEvent) {
-          // Pressable has already prevented the event that a finger's long press sends.
-          if (event.defaultPrevented) return;
-          event.preventDefault();
-          finishPress('openMenu');
-        },
+      onTouchMove({ nativeEvent }: GestureResponderEvent) {
+        if ((nativeEvent.force ?? 0) < FORCE_THRESHOLD) return;
+        finishPress('preview');
+        wasForced.current = true;
       },
     }),
   };
