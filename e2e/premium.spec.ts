@@ -1,3 +1,4 @@
+import { addLocalAccount } from './support/accountFlows';
 import { expect, relaunch, test } from './support/fixtures';
 import { setPremiumStatus } from './support/premium';
 import { CUSTOM_PAGE_COLOR, expectPageColor, fillCustomTheme, PAGE_COLORS } from './support/settingsFlows';
@@ -21,6 +22,17 @@ test('a purchase survives a reload', async ({ page }) => {
   await page.reload();
 
   await expect(page.getByRole('main')).toContainText('Premium is active');
+});
+
+test('with Premium, "+" opens Add Feed above the current tab', async ({ page }) => {
+  await setPremiumStatus(page, 'premium');
+  await addLocalAccount(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await page.getByRole('button', { name: 'Add feed' }).click();
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByTestId('settings-screen')).toBeVisible();
 });
 
 test('a link does not bypass a gate', async ({ page }) => {
