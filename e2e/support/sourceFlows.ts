@@ -32,7 +32,7 @@ export async function openRowMenu(page: Page, name: string) {
 }
 
 /** Opens the menu of the account, folder or feed called `name`, and presses `action`. */
-export async function runRowAction(page: Page, name: string, action: string) {
+export async function runRowAction(page: Page, name: string, action: string | RegExp) {
   const menu = await openRowMenu(page, name);
   await menu.getByRole('button', { name: action }).click();
   await menu.waitFor({ state: 'hidden' });
