@@ -49,7 +49,9 @@ test('500 imported feeds are reorganised offline, and the export has the result'
       )
       .join(''),
   );
-  await expect(page.getByTestId('import-added-count')).toHaveText('500', { timeout: 180_000 });
+  await expect(page.getByTestId('import-added-count')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByTestId('import-progress')).toBeHidden({ timeout: 180_000 });
+  await expect(page.getByTestId('import-added-count')).toHaveText('500');
   await page.getByTestId('button-back').click();
 
   await context.setOffline(true);

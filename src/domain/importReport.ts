@@ -24,8 +24,8 @@ export interface ImportResult {
 }
 
 export interface ImportOutcome {
-  /** Fetched, or accepted by the service. */
   addedCount: number;
+  /** The added feeds that still await their first fetch or send, and so can yet fail. */
   pendingCount: number;
   failedFeeds: (ListedFeed & { failure: Failure })[];
 }
@@ -62,8 +62,8 @@ export function getImportOutcome(
     const feed = feedsById.get(id);
     if (!feed) continue;
     const outcome = library.isLocal ? getFetchOutcome(feed) : (sendOutcomes.get(id) ?? 'added');
-    if (outcome === 'added') totals.addedCount += 1;
-    else if (outcome === 'pending') totals.pendingCount += 1;
+    if (outcome === 'pending') totals.pendingCount += 1;
+    if (outcome === 'pending' || outcome === 'added') totals.addedCount += 1;
     else totals.failedFeeds.push({ ...listedFeed, failure: outcome });
   }
   return totals;

@@ -55,13 +55,17 @@ export function selectFailedEntries(entries: readonly QueueEntry[]): QueueEntry[
   return [...failed, ...findDependents(entries, failed)];
 }
 
-export function findSyncIssues(entries: readonly QueueEntry[]): SyncIssue[] {
+/** Each issue costs a pass over its account's queue, so a screen sets `limit` to what it shows. */
+export function findSyncIssues(entries: readonly QueueEntry[], limit = Infinity): SyncIssue[] {
+  const listedEntries = new Set(entries.filter(isFailed).slice(0, limit));
   return [...groupBy(entries, (entry) => entry.accountId).values()].flatMap((queue) => {
     const healthy = findSendable(queue).filter((entry) => !isFailed(entry));
-    return queue.filter(isFailed).map((entry) => {
-      const dependents = findDependents(queue, [entry]);
-      const waiting = isSetAside(entry) ? dependents : healthy.filter((later) => later.id > entry.id);
-      return { entry, waiting, dependents };
-    });
+    return queue
+      .filter((entry) => listedEntries.has(entry))
+      .map((entry) => {
+        const dependents = findDependents(queue, [entry]);
+        const waiting = isSetAside(entry) ? dependents : healthy.filter((later) => later.id > entry.id);
+        return { entry, waiting, dependents };
+      });
   });
 }

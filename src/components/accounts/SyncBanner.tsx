@@ -26,7 +26,14 @@ function useTopNotice(): ComponentProps<typeof Notice> | null {
       action: { label: t('signInAgain'), onPress: () => openSignInAgain(signedOutAccount) },
     };
   }
-  if (!isOnline) return { tone: 'warning', icon: 'cloud-offline', message: t('banner.offline') };
+  if (!isOnline) {
+    const hasSyncedAccount = accounts.some((account) => account.service !== 'local');
+    return {
+      tone: 'warning',
+      icon: 'cloud-offline',
+      message: t(hasSyncedAccount ? 'banner.offline' : 'banner.offlineLocal'),
+    };
+  }
   if (accounts.some((account) => account.lastFailure?.code === 'backend_unreachable')) {
     return {
       tone: 'warning',

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AccountStatus } from '@/components/accounts/AccountStatus';
 import { Card } from '@/components/primitives/Card';
 import { Text } from '@/components/primitives/Text';
+import type { ImportProgress } from '@/db/opmlImport';
 import type { Account } from '@/domain/accounts';
 import { getImportOutcome, type ImportResult, type ListedFeed } from '@/domain/importReport';
 import type { QueueEntry } from '@/domain/queueSummary';
 import type { Feed } from '@/domain/tree';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSyncProgress } from '@/hooks/useSyncProgress';
 import { i18n } from '@/locales';
 import { describeFailure } from '@/locales/describeError';
 import { formatNumber } from '@/locales/format';
@@ -54,6 +56,22 @@ function Total({
   );
 }
 
+/** A Local refresh updates the tree only at its end, so its own count replaces `progress` until then. */
+function FirstSyncProgress({ account, progress }: { account: Account; progress: ImportProgress }): ReactNode {
+  const { t } = useTranslation('opml');
+  const sync = useSyncProgress(account.id);
+  const counts =
+    sync?.phase === 'fetching'
+      ? { doneCount: sync.fetchedCount, totalCount: sync.feedCount }
+      : { ...progress };
+  return (
+    <ProgressLine
+      label={t(account.service === 'local' ? 'report.fetching' : 'report.sending', counts)}
+      progress={counts}
+    />
+  );
+}
+
 export function ImportReport({ result, account, accountName, feeds, queue }: ImportReportProps): ReactNode {
   const { t } = useTranslation('opml');
   const isLocal = account.service === 'local';
@@ -80,10 +98,7 @@ export function ImportReport({ result, account, accountName, feeds, queue }: Imp
         </View>
         {pendingCount > 0 && (
           <>
-            <ProgressLine
-              label={t(isLocal ? 'report.fetching' : 'report.sending', progress)}
-              progress={progress}
-            />
+            <FirstSyncProgress account={account} progress={progress} />
             <Text variant="caption" color="muted">
               {t('report.background')}
             </Text>

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/primitives/RowGroup';
 import { ActionRow, LinkRow } from '@/components/primitives/Rows';
 import { ScrollScreen } from '@/components/primitives/Screen';
 import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
+import { isFailed } from '@/domain/queueRules';
 import { findSyncIssues, summarizeQueue } from '@/domain/queueSummary';
 import { useCommands } from '@/hooks/useCommands';
 import { useQueueEntries } from '@/hooks/useQueue';
@@ -23,13 +24,14 @@ const PAGE_SIZE = 20;
 export function SyncIssuesScreen(): ReactNode {
   const { t } = useTranslation(['queue', 'common']);
   const entries = useQueueEntries();
-  const issues = useMemo(() => findSyncIssues(entries ?? []), [entries]);
   const retry = useRetryChanges();
   const copyDiagnostics = useCopyDiagnostics();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [discardRequest, setDiscardRequest] = useState<ResetRequest | null>(null);
+  const issues = useMemo(() => findSyncIssues(entries ?? [], visibleCount), [entries, visibleCount]);
+  const failedEntries = entries?.filter(isFailed) ?? [];
   const { itemCount: pendingCount } = summarizeQueue(entries ?? []);
-  const retryAll = (): void => retry.mutate(issues.map((issue) => issue.entry));
+  const retryAll = (): void => retry.mutate(failedEntries);
   useCommands({ refresh: issues.length > 0 ? retryAll : undefined });
 
   return (
@@ -62,12 +64,14 @@ export function SyncIssuesScreen(): ReactNode {
       )}
       {issues.length > 0 && (
         <View style={styles.cards}>
-          {issues.slice(0, visibleCount).map((issue) => (
+          {issues.map((issue) => (
             <IssueCard key={issue.entry.id} issue={issue} onDiscard={setDiscardRequest} />
           ))}
-          {issues.length > visibleCount && (
+          {failedEntries.length > visibleCount && (
             <Button
-              label={t('common:showMore', { count: Math.min(issues.length - visibleCount, PAGE_SIZE) })}
+              label={t('common:showMore', {
+                count: Math.min(failedEntries.length - visibleCount, PAGE_SIZE),
+              })}
               variant="plain"
               onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
             />
