@@ -8,7 +8,7 @@ async function expectSourcesTab(page: Page) {
 export async function addLocalAccount(page: Page) {
   await page.goto('/account/add');
   await page.getByTestId('service-local').click();
-  await expect(page.getByTestId('service-picker-screen')).toBeHidden();
+  await expect(page.getByTestId('service-picker-screen')).not.toBeAttached();
   await expectSourcesTab(page);
 }
 

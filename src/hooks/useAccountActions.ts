@@ -6,12 +6,11 @@ import { showToast } from '@/stores/toastStore';
 import { addLocalAccount, removeAccount } from '@/sync/accounts';
 import { useLibraryMutation } from './useLibraryMutation';
 
-/** Adds the Local account and opens Sources. */
-export function useAddLocalAccount(): () => void {
+export function useAddLocalAccount(onAdded: () => void): () => void {
   const { mutate, isPending } = useLibraryMutation({
     topics: ['accounts'],
     write: (runtime) => addLocalAccount(runtime),
-    onSuccess: () => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/')),
+    onSuccess: onAdded,
   });
   return () => {
     if (!isPending) mutate();

@@ -47,7 +47,7 @@ export function ServicePickerScreen(): ReactNode {
   const { t } = useTranslation('accounts');
   const { data: availability, error } = useServiceAvailability();
   const canAddLocalAccount = useAccounts()?.every((account) => account.service !== 'local');
-  const addLocalAccount = useAddLocalAccount();
+  const addLocalAccount = useAddLocalAccount(() => router.dismissTo('/'));
 
   return (
     <ScrollScreen testID="service-picker-screen" header={<Header title={t('add')} />}>

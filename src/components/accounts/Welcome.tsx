@@ -11,7 +11,7 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 /** The empty state of Accounts, which a fresh install opens on. */
 export function Welcome(): ReactNode {
   const { t } = useTranslation('accounts');
-  const addLocalAccount = useAddLocalAccount();
+  const addLocalAccount = useAddLocalAccount(() => router.navigate('/'));
   return (
     <View style={styles.container}>
       <WelcomeIllustration />
