@@ -1,6 +1,14 @@
+import { addLocalAccount, openSubscribeLink } from './support/accountFlows';
 import { expect, relaunch, test } from './support/fixtures';
 import { scrollByTouch, swipeRight } from './support/gestures';
-import { buildArticles, chooseMarkOption, getArticleRow, HOUR_MS, openSeededList } from './support/listFlows';
+import {
+  buildArticles,
+  chooseMarkOption,
+  getArticleRow,
+  getArticleRows,
+  HOUR_MS,
+  openSeededList,
+} from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
 import {
   createAction,
@@ -17,6 +25,40 @@ import {
   shareWith,
   startReading,
 } from './support/readerFlows';
+import { getFeedRow } from './support/sourceFlows';
+import { addAccountWithFeed, expectUnreadCount, getAccountCard, markArticles } from './support/syncFlows';
+
+test('check 1: a fresh install has Add feed disabled, and asks for an account', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.getByRole('heading', { name: 'Add an account to start' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add feed' })).toBeDisabled();
+});
+
+for (const status of ['free', 'premium'] as const) {
+  test(`check 2: a ${status} reader subscribes by ${status === 'free' ? 'link' : '"+"'}, and sees the articles`, async ({
+    page,
+    backend,
+  }) => {
+    const items = ['First', 'Second'].map((title) => ({ id: title, title, publishedAt: Date.now() }));
+    const feedUrl = backend.sites.publishFeed('/check-2.xml', { title: 'Notes', items });
+    await setPremiumStatus(page, status);
+    await addLocalAccount(page);
+
+    if (status === 'free') {
+      await openSubscribeLink(page, feedUrl);
+    } else {
+      await page.getByRole('button', { name: 'Add feed' }).click();
+      await page.getByLabel('Feed or site address').fill(feedUrl);
+      await page.getByRole('button', { name: 'Find feed' }).click();
+    }
+    await page.getByRole('button', { name: 'Subscribe' }).click();
+
+    await expectUnreadCount(page, 'Notes', 2);
+    await getFeedRow(page, 'Notes').click();
+    await expect(getArticleRows(page)).toHaveCount(2);
+  });
+}
 
 test('check 3: a feed set to Web mode opens its articles in Web mode after a relaunch', async ({
   page,
@@ -63,6 +105,21 @@ test('check 5: "Mark below read" on the 4th of 10 marks 5 to 10 only', async ({ 
   await expect(getArticleRow(page, 'Story 5')).toHaveAccessibleName(/, Read,/);
   await expect(getArticleRow(page, 'Story 4')).toHaveAccessibleName(/, Unread,/);
   await expect.poll(listUnreadTitles).toEqual(['Story 1', 'Story 2', 'Story 3', 'Story 4']);
+});
+
+test('check 6: marks made offline reach the service on reconnect', async ({ page, context, backend }) => {
+  const user = await addAccountWithFeed(page, backend);
+  await context.setOffline(true);
+  await markArticles(page, 'News', { 'News 1': 'Mark read', 'News 2': 'Mark read', 'News 3': 'Mark read' });
+  await page.getByTestId('tab-accounts').click();
+  await expect(getAccountCard(page, 'freshrss')).toContainText('Offline · 3 waiting');
+  expect(user.listUnreadIds()).toHaveLength(5);
+
+  await context.setOffline(false);
+
+  await expect(getAccountCard(page, 'freshrss')).not.toContainText('waiting');
+  const readArticles = user.listArticles().filter((article) => article.isRead);
+  expect(readArticles.map((article) => article.title)).toEqual(['News 1', 'News 2', 'News 3']);
 });
 
 test('check 7: choosing Text mode without premium opens Premium', async ({ page, backend }) => {

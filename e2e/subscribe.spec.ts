@@ -60,6 +60,7 @@ test('a link waits for an account across a relaunch, and then asks', async ({ pa
   await expectAccessibleInBothSchemes(page);
 
   await relaunch(page);
+  await page.getByTestId('tab-accounts').click();
   await expect(page.getByTestId('pending-links-notice')).toBeVisible();
   await page.getByTestId('button-add-account').click();
   await page.getByTestId('service-local').click();

@@ -2,16 +2,12 @@ import { expect, type Page } from '@playwright/test';
 import { SERVICES, type ServiceId } from '@riffle/contract';
 import type { DevBackend } from '../../dev/server';
 import { addSyncedAccount } from './accountFlows';
-import { swipeRight } from './gestures';
-import { getArticleRow } from './listFlows';
+import { buildArticles, getArticleRow } from './listFlows';
 import { getFeedRow } from './sourceFlows';
 
 /** Creates a user with one feed of five unread articles, titled "<feedTitle> 1" and so on. */
 export function createUserWithFeed(backend: DevBackend, service: ServiceId, feedTitle: string) {
-  const articles = [1, 2, 3, 4, 5].map((number) => ({
-    title: `${feedTitle} ${number}`,
-    publishedAt: Date.now() - number * 60_000,
-  }));
+  const articles = buildArticles(feedTitle, 5);
   return backend.services.createUser(service, { feeds: [{ title: feedTitle, articles }] });
 }
 
@@ -39,7 +35,7 @@ export async function expectUnreadCount(page: Page, feedTitle: string, count: nu
   await expect(getFeedRow(page, feedTitle)).toHaveAccessibleName(new RegExp(`, ${count} unread`));
 }
 
-/** From Sources, opens the feed, runs a swipe action on each article by title, and returns. */
+/** From Sources, opens the feed, runs a menu action on each article by title, and returns. */
 export async function markArticles(
   page: Page,
   feedTitle: string,
@@ -47,8 +43,9 @@ export async function markArticles(
 ) {
   await getFeedRow(page, feedTitle).click();
   for (const [title, action] of Object.entries(actionsByTitle)) {
-    await swipeRight(page, getArticleRow(page, title));
+    await getArticleRow(page, title).locator('..').getByRole('button', { name: 'Article actions' }).click();
     await page.getByRole('button', { name: action, exact: true }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect(getArticleRow(page, title)).toHaveAccessibleName(action === 'Star' ? /Starred/ : /\bRead\b/);
   }
   await page.getByTestId('button-back').click();

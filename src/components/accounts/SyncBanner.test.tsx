@@ -23,6 +23,8 @@ test('a refused sign-in outranks being offline, and opens that account’s form'
 
 test('offline, it says that changes are kept', async () => {
   useNetworkStore.setState({ isOnline: false });
-  renderWithLibrary(<SyncBanner />, await createDevice());
+  const device = await createDevice();
+  await device.addAccount();
+  renderWithLibrary(<SyncBanner />, device);
   expect(await screen.findByText(/Changes are saved here/)).toBeTruthy();
 });
