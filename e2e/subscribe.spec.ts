@@ -58,6 +58,8 @@ test('a link waits for an account across a relaunch, and then asks', async ({ pa
   await openSubscribeLink(page, linkUrl);
   await expect(page.getByRole('heading', { name: 'Add an account first' })).toBeVisible();
   await expectAccessibleInBothSchemes(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Add account' }).click();
+  await expect(page.getByTestId('service-local')).toBeVisible();
 
   await relaunch(page);
   await page.getByTestId('tab-accounts').click();

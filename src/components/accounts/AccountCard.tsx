@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { Pressable } from '@/components/primitives/Pressable';
@@ -11,13 +9,12 @@ import type { Account } from '@/domain/accounts';
 import { useAccountStatus } from '@/hooks/useAccountStatus';
 import { getServiceName } from '@/locales/accountName';
 import { describeFailure } from '@/locales/describeError';
-import { openSignInAgain } from '@/services/accountRoutes';
 import { RADIUS, SPACE } from '@/theme';
 import { AccountHeading, describeIdentity } from './AccountHeading';
 import { AccountStatus } from './AccountStatus';
+import { SignInAgainButton } from './SignInAgainButton';
 
 export function AccountCard({ account }: { account: Account }): ReactNode {
-  const { t } = useTranslation('accounts');
   const { state, text } = useAccountStatus(account);
   const identity = describeIdentity(account);
   const cause = state === 'failed' && account.lastFailure ? describeFailure(account.lastFailure) : null;
@@ -39,15 +36,7 @@ export function AccountCard({ account }: { account: Account }): ReactNode {
           </Text>
         ) : null}
       </Pressable>
-      {account.status === 'authFailed' && (
-        <Button
-          label={t('signInAgain')}
-          variant="secondary"
-          size="small"
-          onPress={() => openSignInAgain(account)}
-          style={styles.action}
-        />
-      )}
+      <SignInAgainButton account={account} style={styles.action} />
     </Card>
   );
 }

@@ -27,6 +27,7 @@ import { openSignInAgain } from '@/services/accountRoutes';
 import { SPACE } from '@/theme';
 import { AccountHeading, describeIdentity } from './AccountHeading';
 import { AccountStatus } from './AccountStatus';
+import { SignInAgainButton } from './SignInAgainButton';
 import { RemoveAccountButton } from './RemoveAccountButton';
 
 function SyncCard({ account }: { account: Account }): ReactNode {
@@ -51,13 +52,11 @@ function SyncCard({ account }: { account: Account }): ReactNode {
       {account.lastFailure && !progress && (
         <Notice tone="warning" message={describeFailure(account.lastFailure)} />
       )}
-      {account.status === 'authFailed' && (
-        <Button label={t('signInAgain')} size="small" onPress={() => openSignInAgain(account)} />
-      )}
+      <SignInAgainButton account={account} />
       <Button
         label={t('details.syncNow')}
         icon="sync"
-        variant="secondary"
+        variant={state === 'authFailed' ? 'neutral' : 'secondary'}
         size="small"
         loading={progress !== undefined}
         disabled={state === 'paused'}

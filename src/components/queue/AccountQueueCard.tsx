@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccountHeading, describeIdentity } from '@/components/accounts/AccountHeading';
 import { AccountStatus } from '@/components/accounts/AccountStatus';
+import { SignInAgainButton } from '@/components/accounts/SignInAgainButton';
 import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -12,7 +13,6 @@ import { isFailed } from '@/domain/queueRules';
 import { summarizeQueue, type QueueEntry } from '@/domain/queueSummary';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { describeSummary } from '@/locales/describeChanges';
-import { openSignInAgain } from '@/services/accountRoutes';
 import { SPACE } from '@/theme';
 import type { ResetRequest } from './ResetConfirmSheet';
 
@@ -24,7 +24,7 @@ interface AccountQueueCardProps {
 }
 
 export function AccountQueueCard({ account, name, entries, onReset }: AccountQueueCardProps): ReactNode {
-  const { t } = useTranslation(['queue', 'accounts']);
+  const { t } = useTranslation('queue');
   const now = useCurrentTime();
   const failedCount = summarizeQueue(entries.filter(isFailed)).itemCount;
 
@@ -37,14 +37,7 @@ export function AccountQueueCard({ account, name, entries, onReset }: AccountQue
         <Text>{describeSummary(summarizeQueue(entries), now)}</Text>
         <AccountStatus account={account} />
       </View>
-      {account.status === 'authFailed' && (
-        <Button
-          label={t('accounts:signInAgain')}
-          variant="secondary"
-          size="small"
-          onPress={() => openSignInAgain(account)}
-        />
-      )}
+      <SignInAgainButton account={account} />
       <Button
         label={t('reset.account', { account: name })}
         variant="neutral"

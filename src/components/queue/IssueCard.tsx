@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SignInAgainButton } from '@/components/accounts/SignInAgainButton';
 import { Badge } from '@/components/primitives/Badge';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -17,7 +18,6 @@ import { getAccountName } from '@/locales/accountName';
 import { describeChange, describeCounts } from '@/locales/describeChanges';
 import { describeFailure } from '@/locales/describeError';
 import { formatAge } from '@/locales/format';
-import { openSignInAgain } from '@/services/accountRoutes';
 import { useNetworkStore } from '@/stores/networkStore';
 import { SPACE } from '@/theme';
 import type { ResetRequest } from './ResetConfirmSheet';
@@ -42,7 +42,7 @@ function describeNextAttempt(entry: QueueEntry, account: Account, isOnline: bool
 }
 
 export function IssueCard({ issue: { entry, waiting, dependents }, onDiscard }: IssueCardProps): ReactNode {
-  const { t } = useTranslation(['queue', 'accounts']);
+  const { t } = useTranslation('queue');
   const now = useCurrentTime();
   const isOnline = useNetworkStore((state) => state.isOnline);
   const accounts = useAccounts() ?? [];
@@ -91,15 +91,7 @@ export function IssueCard({ issue: { entry, waiting, dependents }, onDiscard }: 
         )}
       </View>
       <View style={styles.row}>
-        {isSendable && isSignedOut && (
-          <Button
-            label={t('accounts:signInAgain')}
-            variant="secondary"
-            size="small"
-            onPress={() => openSignInAgain(account)}
-            style={styles.button}
-          />
-        )}
+        {isSendable && <SignInAgainButton account={account} style={styles.button} />}
         {isSendable && !isSignedOut && (
           <Button
             label={t('issues.retryLabel', { change })}
