@@ -64,9 +64,19 @@ export function countScopeArticles(db: Database, scope: Scope): Promise<number> 
 }
 
 /** Counts the articles that reopening the scope would add. */
-export function countNewArticles(db: Database, scope: Scope): Promise<number> {
-  const isInSource = buildContentCondition(scope, selectSourceFeedIds(scope.source, scope.filter));
-  const hasReturned = scope.filter === 'unread' ? sql`not ${buildNotReturnedCondition(scope)}` : sql`false`;
-  const isNew = sql`(+id > ${scope.maxArticleId} or ${hasReturned} or +feedId not in ${toSqlList(scope.feedIds)})`;
-  return countArticlesWhere(db, sql`${FILTER_CONDITIONS[scope.filter]} and ${isInSource} and ${isNew}`);
+export async function countNewArticles(db: Database, scope: Scope): Promise<number> {
+  const sourceFeedIds = selectSourceFeedIds(scope.source, scope.filter);
+  const addedFeedIds = sql`(select id from ${sourceFeedIds} where id not in ${toSqlList(scope.feedIds)})`;
+  const hasReturned =
+    scope.filter === 'unread' ? sql`unreadRevision > 0 and unreadRevision > ${scope.revision}` : sql`false`;
+  // Each way of being new has its own index, so the cost follows the new articles and not the library.
+  const { rows } = await sql<{ newCount: number }>`
+    select count(*) as newCount from (
+      select id from articles where id > ${scope.maxArticleId}
+      union select id from articles where feedId in ${addedFeedIds}
+      union select id from articles where ${hasReturned}
+    ) cross join articles using (id)
+    where ${FILTER_CONDITIONS[scope.filter]} and +feedId in ${sourceFeedIds} and ${buildContentCondition(scope)}
+  `.execute(db);
+  return rows[0]?.newCount ?? 0;
 }

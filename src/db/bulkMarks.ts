@@ -6,7 +6,7 @@ import { DAY_MS } from '@/domain/time';
 import { countArticlesWhere } from './articleCounts';
 import { sql } from './kysely';
 import { markArticlesWhere, type MarkResult } from './marks';
-import type { Database } from './schema';
+import type { Database, Json } from './schema';
 import { buildNotReturnedCondition, buildPositionCondition, buildScopeCondition } from './scopes';
 import { parseJson, runInTransaction, toJson, toSqlList } from './sqlHelpers';
 
@@ -73,6 +73,19 @@ async function splitScopeByMustRead(db: Database, scope: Scope): Promise<{ mustR
   };
 }
 
+/** Counts every selection in one pass over the scope. */
+async function countSelections(db: Database, scope: Scope, selections: MarkSelection[]): Promise<number[]> {
+  const aggregates = selections.map(
+    (selection) => sql`count(*) filter (where ${buildRangeCondition(scope, selection)})`,
+  );
+  const { counts } = await db
+    .selectFrom('articles')
+    .select(sql<Json<number[]>>`json_array(${sql.join(aggregates)})`.as('counts'))
+    .where(buildSelectionCondition(scope, { kind: 'all' }))
+    .executeTakeFirstOrThrow();
+  return parseJson(counts);
+}
+
 /** Returns the choices of the "Mark read" sheet, each with the number of articles that it would mark. */
 export async function listMarkOptions(db: Database, scope: Scope, now: number): Promise<MarkOption[]> {
   const { mustRead } = await splitScopeByMustRead(db, scope);
@@ -80,13 +93,13 @@ export async function listMarkOptions(db: Database, scope: Scope, now: number): 
     { kind: 'all' },
     ...MARK_AGES.map((age) => ({ kind: 'olderThan' as const, age, now })),
   ];
-  return Promise.all(
-    selections.map(async (selection) => ({
-      selection,
-      articleCount: await countArticlesWhere(db, buildSelectionCondition(scope, selection)),
-      mustReadCount: await countArticlesWhere(db, buildSelectionCondition(mustRead, selection)),
-    })),
-  );
+  const articleCounts = await countSelections(db, scope, selections);
+  const mustReadCounts = await countSelections(db, mustRead, selections);
+  return selections.map((selection, index) => ({
+    selection,
+    articleCount: articleCounts[index] ?? 0,
+    mustReadCount: mustReadCounts[index] ?? 0,
+  }));
 }
 
 export function markScopeRead(db: Database, request: BulkMarkRequest, now: number): Promise<BulkMarkResult> {

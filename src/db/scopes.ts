@@ -34,13 +34,9 @@ export async function openScope(
   };
 }
 
-/** Matches the articles of the scope's feeds that fit its search text and hot domain, whenever they arrived. */
-export function buildContentCondition(
-  scope: Scope,
-  feedIds: RawBuilder<number> = toSqlList(scope.feedIds),
-): RawBuilder<boolean> {
-  // Unary plus disables the feed index, so that a search starts from its matches.
-  const conditions = [scope.query === '' ? sql`feedId in ${feedIds}` : sql`+feedId in ${feedIds}`];
+/** Matches the articles that fit the scope's search text and hot domain, in any feed. */
+export function buildContentCondition(scope: Scope): RawBuilder<boolean> {
+  const conditions = [sql`true`];
   if (scope.query !== '') {
     conditions.push(
       sql`id in (select rowid from articleSearch where articleSearch match ${buildMatchExpression(scope.query)})`,
@@ -58,7 +54,10 @@ export function buildContentCondition(
 
 /** Matches the articles that the scope held when it was opened, whatever their read and starred state. */
 export function buildScopeCondition(scope: Scope): RawBuilder<boolean> {
-  return sql`${buildContentCondition(scope)} and +id <= ${scope.maxArticleId}`;
+  // Unary plus keeps a column's index out of the plan: a list starts from its feeds, a search from its matches.
+  const feedId = scope.query === '' ? sql`feedId` : sql`+feedId`;
+  return sql`${feedId} in ${toSqlList(scope.feedIds)} and +id <= ${scope.maxArticleId}
+    and ${buildContentCondition(scope)}`;
 }
 
 /** Excludes the articles that another device made unread after the scope was opened. */

@@ -77,6 +77,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
   `create index articlesByFeed on articles (feedId, publishedAt)`,
   `create index articlesByRemoteHash on articles (remoteHash)`,
   `create index unreadArticles on articles (feedId, publishedAt, id, unreadRevision) where isRead = 0`,
+  `create index returnedArticles on articles (unreadRevision) where unreadRevision > 0`,
   `create index starredArticles on articles (feedId, publishedAt) where isStarred = 1`,
   `create index articlesByReadChange on articles (readChangeId) where readChangeId is not null`,
   `create index articlesByStarChange on articles (starChangeId) where starChangeId is not null`,
@@ -107,7 +108,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     primary key (articleId, url)
   ) without rowid`,
 
-  `create virtual table articleSearch using fts5 (text, content = '', contentless_delete = 1)`,
+  // Without prefix indexes, the first letters of a search take a second among 50,000 articles.
+  `create virtual table articleSearch using fts5 (text, content = '', contentless_delete = 1, prefix = '1 2 3')`,
   `create trigger deleteFromSearch after delete on articles begin
     delete from articleSearch where rowid = old.id;
   end`,
