@@ -13,7 +13,7 @@ const MAX_NAME_LENGTH = 60;
 const MAX_SUBJECT_LENGTH = 300;
 const MAX_TEMPLATE_LENGTH = 5000;
 
-export type ActionErrorCode =
+type ActionErrorCode =
   | 'kind'
   | 'notText'
   | 'name'

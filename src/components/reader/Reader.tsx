@@ -31,6 +31,7 @@ function useStepAnnouncement({ id, title, feedTitle }: ArticleSummary): void {
   }, [id, title, feedTitle]);
 }
 
+/** Do not wrap it in `memo`: React 19.2 then leaves the effect events of its hooks stale. */
 export function Reader({ firstArticle }: { firstArticle: ArticleSummary }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

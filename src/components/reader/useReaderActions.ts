@@ -13,7 +13,7 @@ import type { IconName } from '../primitives/Icon';
 
 export type ReaderSheet = 'share' | 'handOff';
 
-export interface ReaderAction {
+interface ReaderAction {
   label: string;
   icon: IconName;
   color?: ColorName;

@@ -5,7 +5,7 @@ const LINE_FRACTION = 0.12;
 /** Leaves an overlap between pages even while both toolbars show. */
 const PAGE_FRACTION = 0.75;
 
-export interface ScrollRequest {
+interface ScrollRequest {
   /** Negative to scroll up. */
   viewportFraction: number;
   /** At the end of the page, go to the next article instead. */

@@ -15,7 +15,7 @@ import { hasSystemShareSheet, openSystemShareSheet } from '@/services/share/syst
 import { showToast } from '@/stores/toastStore';
 import type { IconName } from '../primitives/Icon';
 
-export interface ShareTarget {
+interface ShareTarget {
   label: string;
   hint?: string;
   icon: IconName;
