@@ -9,9 +9,10 @@ import {
 } from '@/domain/changes';
 import { getTargetKey } from '@/domain/queueRules';
 import { isSameName, type FolderState } from '@/domain/tree';
+import { isIdReused } from '@/domain/treeMatching';
 
 import { confirmFeed, confirmFeedRemoval, confirmFolderRemoval, toConfirmedFeed } from './confirmedTree';
-import { updateFeeds } from './feeds';
+import { clearFeedSettings, updateFeeds } from './feeds';
 import { updateFolder } from './folders';
 import { sql } from './kysely';
 import type { Database } from './schema';
@@ -27,6 +28,7 @@ async function mergeDuplicateFeed(
 ): Promise<void> {
   const [duplicate] = await listFeedRows(tx, { accountId, remoteId: remote.id });
   if (!duplicate || duplicate.id === feedId) return;
+  if (isIdReused(duplicate, remote)) return updateFeeds(tx, [duplicate.id], { remoteId: null });
   await tx.updateTable('articles').set({ feedId }).where('feedId', '=', duplicate.id).execute();
   await sql`
     update pendingChanges
@@ -76,10 +78,17 @@ async function confirmFeedEdit(
 ): Promise<void> {
   const [feed] = await listFeedRows(tx, { accountId, id: edit.feedId });
   if (!feed) return;
-  if (edit.kind === 'unsubscribe') return confirmFeedRemoval(tx, feed);
+  if (edit.kind === 'unsubscribe') {
+    // A feed that is visible has a later subscribe in the queue, to which its settings belong.
+    if (!feed.isPresent) await clearFeedSettings(tx, feed.id);
+    return confirmFeedRemoval(tx, feed);
+  }
   if ('folderIds' in edit) await confirmImplicitFolders(tx, accountId, edit.folderIds, response.folders);
   if (edit.kind === 'subscribe' && response.feed) {
     await mergeDuplicateFeed(tx, accountId, feed.id, response.feed);
+    // An import's local title is needless where the service chose the same one.
+    if (feed.local.title === response.feed.title)
+      await updateFeeds(tx, [feed.id], { local: toJson({ ...feed.local, title: undefined }) });
     return confirmFeed(tx, feed.id, toConfirmedFeed(response.feed, edit.folderIds));
   }
   return updateFeeds(tx, [feed.id], { confirmed: toJson({ ...feed.confirmed, ...getFeedPatch(edit) }) });

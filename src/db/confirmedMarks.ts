@@ -41,7 +41,7 @@ export async function getConfirmedChecksums(
   return checksums;
 }
 
-interface BucketListing {
+export interface BucketListing {
   bucketCount: number;
   bucketIndexes: number[];
   /** The articles that the service lists in these buckets. */
@@ -85,9 +85,6 @@ export async function confirmMarks(
   const flag = toFlag(value);
   const revision = await allocateRevision(tx);
   const isUnread = field === 'read' && !value;
-  const isUnstar = field === 'starred' && !value;
-  // Most services delete a feed's starred articles with the feed. The device keeps them.
-  const isSubscribed = sql`feedId in (select id from feeds where confirmed ->> 'isPresent')`;
 
   await sql`update articles set ${columns.confirmed} = ${flag} where id in ${ids}`.execute(tx);
   await sql`
@@ -97,6 +94,27 @@ export async function confirmMarks(
       ${columns.changeId} = null,
       unreadRevision = ${isUnread ? revision : sql.ref('unreadRevision')}
     where id in ${ids} and ${columns.visible} != ${flag}
-      and ${columns.state} = ${MARK_STATE.settled} and ${isUnstar ? isSubscribed : sql`true`}
+      and ${columns.state} = ${MARK_STATE.settled}
   `.execute(tx);
+}
+
+export async function listRemoteIds(db: Database, articleIds: readonly number[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('articleDetails')
+    .select('remoteId')
+    .where('articleId', 'in', toSqlList(articleIds))
+    .execute();
+  return rows.map((row) => row.remoteId);
+}
+
+/** Leaves the stars of these articles to the device alone, and returns the ids of those that have one. */
+export async function detachStars(tx: Database, articleIds: readonly number[]): Promise<number[]> {
+  const rows = await tx
+    .updateTable('articles')
+    .set({ confirmedStarred: 0 })
+    .where('id', 'in', toSqlList(articleIds))
+    .where('isStarred', '=', 1)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
 }

@@ -3,9 +3,10 @@ import { getUrlKey } from '@riffle/feeds/urls';
 
 import { indexById } from '@/domain/collections';
 import type { FeedState, FolderState } from '@/domain/tree';
-import { matchFeeds, matchFolders } from '@/domain/treeMatching';
+import { isIdReused, matchFeeds, matchFolders } from '@/domain/treeMatching';
 
-import { insertHiddenFeed, purgeFeeds, updateFeeds } from './feeds';
+import { requestFullCheck } from './accounts';
+import { insertHiddenFeed, purgeFeed, updateFeeds } from './feeds';
 import { insertHiddenFolder, updateFolder } from './folders';
 import type { Database } from './schema';
 import { toJson } from './sqlHelpers';
@@ -30,12 +31,12 @@ export function confirmFeed(tx: Database, feedId: number, values: ConfirmedFeed)
   return updateFeeds(tx, [feedId], { ...values, confirmed: toJson(values.confirmed) });
 }
 
-/** The feed keeps its remote id, which its starred articles may still name. */
+/** The feed keeps its remote id, which its starred articles may still name, and its settings, in case it returns. */
 export async function confirmFeedRemoval(tx: Database, feed: FeedRow): Promise<void> {
   await updateFeeds(tx, [feed.id], {
     confirmed: toJson({ ...feed.confirmed, isPresent: false, folderIds: [] }),
   });
-  await purgeFeeds(tx, [feed.id]);
+  await purgeFeed(tx, feed.id);
 }
 
 export function confirmFolderRemoval(tx: Database, folder: FolderRow): Promise<void> {
@@ -75,9 +76,20 @@ async function confirmFolders(
   return folderIds;
 }
 
+async function releaseReusedIds(tx: Database, feeds: readonly FeedRow[], tree: RemoteTree): Promise<void> {
+  const remoteFeeds = indexById(tree.feeds);
+  for (const feed of feeds) {
+    const remote = remoteFeeds.get(feed.remoteId ?? '');
+    if (!remote || !isIdReused(feed, remote)) continue;
+    feed.remoteId = null;
+    await updateFeeds(tx, [feed.id], { remoteId: null });
+  }
+}
+
 /** Replaces the confirmed layer with the service's tree. */
 export async function confirmTree(tx: Database, accountId: number, tree: RemoteTree): Promise<void> {
   const feeds = await listFeedRows(tx, { accountId });
+  await releaseReusedIds(tx, feeds, tree);
   const folderIds = await confirmFolders(tx, accountId, feeds, tree);
   const feedIds = matchFeeds(feeds, tree.feeds);
 
@@ -93,7 +105,16 @@ export async function confirmTree(tx: Database, accountId: number, tree: RemoteT
     const stored = unlisted.get(feedId);
     unlisted.delete(feedId);
     if (!stored || hasDifferences(stored, values)) await confirmFeed(tx, feedId, values);
+    if (!stored?.remoteId || (stored.confirmed.isPresent && stored.remoteId === remoteId)) continue;
+    // The feed has returned. Under a new id its articles have new ids too; under the old one, the cursor is past them.
+    if (stored.remoteId !== remoteId) await purgeFeed(tx, feedId);
+    await requestFullCheck(tx, accountId);
   }
-  for (const feed of unlisted.values()) if (feed.confirmed.isPresent) await confirmFeedRemoval(tx, feed);
+  for (const feed of [...unlisted.values()].filter(({ confirmed }) => confirmed.isPresent)) {
+    await confirmFeedRemoval(tx, feed);
+    // Its flagged folder may be gone when the feed returns.
+    if (feed.mustReadFolderId !== null)
+      await updateFeeds(tx, [feed.id], { mustReadOverride: feed.mustReadOverride ?? 1 });
+  }
   await rebuildTree(tx, accountId);
 }

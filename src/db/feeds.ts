@@ -89,24 +89,39 @@ export function setFeedViewMode(db: Database, feedId: number, viewMode: ViewMode
   return updateFeeds(db, [feedId], { viewMode });
 }
 
-/** Ends subscriptions for good. Starred articles, and those with a pending mark, stay. */
-export async function purgeFeeds(tx: Database, feedIds: readonly number[]): Promise<void> {
-  if (feedIds.length === 0) return;
+const NEVER_FETCHED = {
+  lastSuccessAt: null,
+  lastFailure: null,
+  etag: null,
+  lastModified: null,
+  bodyHash: null,
+};
+
+/** Deletes what a subscription has fetched. Starred articles, and those with a pending mark, stay. */
+export async function purgeFeed(tx: Database, feedId: number): Promise<void> {
   await tx
     .deleteFrom('articles')
-    .where('feedId', 'in', toSqlList(feedIds))
-    .where((eb) => eb.and({ isStarred: 0, readState: MARK_STATE.settled, starState: MARK_STATE.settled }))
+    .where((eb) =>
+      eb.and({ feedId, isStarred: 0, readState: MARK_STATE.settled, starState: MARK_STATE.settled }),
+    )
     .execute();
-  await tx.deleteFrom('prunedArticles').where('feedId', 'in', toSqlList(feedIds)).execute();
-  await updateFeeds(tx, feedIds, {
-    local: '{}',
-    mustReadOverride: null,
-    lastSuccessAt: null,
-    lastFailure: null,
-    etag: null,
-    lastModified: null,
-    bodyHash: null,
-  });
+  await tx.deleteFrom('prunedArticles').where('feedId', '=', feedId).execute();
+  await updateFeeds(tx, [feedId], NEVER_FETCHED);
+}
+
+export function clearFeedSettings(tx: Database, feedId: number): Promise<void> {
+  return updateFeeds(tx, [feedId], { local: '{}', mustReadOverride: null });
+}
+
+/** Prepares a former subscription's row for a new one. Its settings stay while a reset could restore the former. */
+export async function reuseHiddenFeed(tx: Database, feedId: number, feedUrl: string): Promise<void> {
+  const { confirmed } = await tx
+    .updateTable('feeds')
+    .set({ ...NEVER_FETCHED, feedUrl, local: sql`json_remove(local, '$.folderIds')` })
+    .where('id', '=', feedId)
+    .returning('confirmed')
+    .executeTakeFirstOrThrow();
+  if (!parseJson(confirmed).isPresent) await clearFeedSettings(tx, feedId);
 }
 
 export async function recordAccountFeedsSynced(db: Database, accountId: number, now: number): Promise<void> {

@@ -27,9 +27,13 @@ export function listLocalFeeds(db: Database, accountId: number): Promise<LocalFe
     .execute();
 }
 
-export async function isFeedSubscribed(db: Database, id: number): Promise<boolean> {
-  const feed = await db.selectFrom('feeds').select('isPresent').where('id', '=', id).executeTakeFirst();
-  return feed?.isPresent === 1;
+/** Returns `undefined` if the feed is no longer subscribed. */
+export function findLocalFeed(db: Database, id: number): Promise<LocalFeed | undefined> {
+  return db
+    .selectFrom('feeds')
+    .select(COLUMNS)
+    .where((eb) => eb.and({ id, isPresent: 1 }))
+    .executeTakeFirst();
 }
 
 export function listFeedArticleKeys(

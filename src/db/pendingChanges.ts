@@ -1,6 +1,6 @@
 import { parseChangeContent } from '@/domain/changeParsing';
 import { isTreeEdit, type ChangeContent, type PendingChange } from '@/domain/changes';
-import { splitIntoChunks } from '@/domain/collections';
+import { groupBy, splitIntoChunks } from '@/domain/collections';
 import type { Failure } from '@/domain/failures';
 import { getRetryDelay, getTargetKey } from '@/domain/queueRules';
 
@@ -57,16 +57,17 @@ export async function listChanges(
 
 export async function recordFailedAttempt(
   db: Database,
-  change: PendingChange,
+  changes: readonly PendingChange[],
   failure: Failure,
   now: number,
 ): Promise<void> {
-  const attempts = change.attempts + 1;
-  await db
-    .updateTable('pendingChanges')
-    .set({ attempts, lastFailure: toJson(failure), nextAttemptAt: now + getRetryDelay(attempts) })
-    .where('id', '=', change.id)
-    .execute();
+  for (const [attempts, group] of groupBy(changes, (change) => change.attempts + 1)) {
+    await db
+      .updateTable('pendingChanges')
+      .set({ attempts, lastFailure: toJson(failure), nextAttemptAt: now + getRetryDelay(attempts) })
+      .where('id', 'in', toSqlList(group.map(({ id }) => id)))
+      .execute();
+  }
 }
 
 export async function rejectChange(db: Database, changeId: number, failure: Failure): Promise<void> {

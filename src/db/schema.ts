@@ -165,6 +165,8 @@ export interface Tables {
   resetReceipts: ResetReceiptsTable;
   bulkMarks: BulkMarksTable;
   savedSearches: { id: Generated<number>; query: string; source: Json<Source> };
+  /** The library's revision at recent prunes. */
+  revisionTimes: { revision: number; recordedAt: number };
   /** One row. */
   counters: { revision: number; lastArticleId: number; lastIndexedArticleId: number };
 }

@@ -7,7 +7,7 @@ import { EditError } from '@/domain/tree';
 import { applyEditToTree, type VisibleTree } from '@/domain/treeProjection';
 
 import { getAccount } from './accounts';
-import { insertHiddenFeed, purgeFeeds } from './feeds';
+import { clearFeedSettings, insertHiddenFeed, purgeFeed, reuseHiddenFeed } from './feeds';
 import { insertHiddenFolder } from './folders';
 import { insertChange, insertChanges } from './pendingChanges';
 import type { Database } from './schema';
@@ -72,9 +72,14 @@ export class TreeEditor {
     validateEdit(this.service, this.visible, edit);
     applyEditToTree(this.visible, edit);
     if (isEditSynced(this.service, edit.kind)) this.queuedEdits.push(edit);
-    else if (edit.kind === 'unsubscribe') await purgeFeeds(this.tx, [edit.feedId]);
+    else if (edit.kind === 'unsubscribe') await this.removeLocalFeed(edit.feedId);
     else if ('feedId' in edit) await writeLocalLayer(this.tx, 'feeds', edit.feedId, getFeedPatch(edit));
     else await writeLocalLayer(this.tx, 'folders', edit.folderId, getFolderPatch(edit));
+  }
+
+  private async removeLocalFeed(feedId: number): Promise<void> {
+    await purgeFeed(this.tx, feedId);
+    await clearFeedSettings(this.tx, feedId);
   }
 
   /** Returns the feed's id. */
@@ -91,6 +96,8 @@ export class TreeEditor {
       });
       this.feedIdsByUrlKey.set(urlKey, feedId);
       this.visible.feeds.set(feedId, { isPresent: false, title, folderIds: [] });
+    } else if (!this.visible.feeds.get(feedId)?.isPresent) {
+      await reuseHiddenFeed(this.tx, feedId, feed.feedUrl);
     }
     const folderIds = folderId === null ? [] : [folderId];
     await this.applyEdit({ kind: 'subscribe', feedId, folderIds });

@@ -6,7 +6,7 @@ import {
   type PendingChange,
   type TreeEdit,
 } from './changes';
-import { MINUTE_MS, SECOND_MS } from './time';
+import { isWaitRunning, MINUTE_MS, SECOND_MS } from './time';
 
 export const ISSUE_ATTEMPT_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -14,6 +14,10 @@ const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 export function getRetryDelay(attempts: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS);
+}
+
+export function isBackingOff({ nextAttemptAt, attempts }: PendingChange, now: number): boolean {
+  return isWaitRunning(nextAttemptAt, getRetryDelay(attempts), now);
 }
 
 export function isSetAside(change: PendingChange): boolean {
@@ -42,7 +46,7 @@ export function isCreation({ kind }: ChangeContent): boolean {
   return kind === 'subscribe' || kind === 'createFolder';
 }
 
-function isRemoval({ kind }: ChangeContent): boolean {
+export function isRemoval({ kind }: ChangeContent): boolean {
   return kind === 'unsubscribe' || kind === 'deleteFolder';
 }
 
@@ -51,6 +55,7 @@ export function findDependents<Change extends PendingChange>(
   queue: readonly Change[],
   roots: readonly Change[],
 ): Change[] {
+  if (!roots.some(({ content }) => isCreation(content))) return [];
   const rootIds = new Set(roots.map((root) => root.id));
   const missingKeys = new Set<string>();
   const dependents: Change[] = [];

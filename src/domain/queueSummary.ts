@@ -1,6 +1,7 @@
 import type { ChangeKind, PendingChange } from './changes';
 import { groupBy, sumBy } from './collections';
-import { findDependents, findSendable, isFailed, isSetAside } from './queueRules';
+import { findDependents, isFailed, isSetAside } from './queueRules';
+import { findWaiting } from './sendOrder';
 
 export type KindCounts = Partial<Record<ChangeKind, number>>;
 
@@ -55,17 +56,15 @@ export function selectFailedEntries(entries: readonly QueueEntry[]): QueueEntry[
   return [...failed, ...findDependents(entries, failed)];
 }
 
-/** Each issue costs a pass over its account's queue, so a screen sets `limit` to what it shows. */
+/** An issue can cost a pass over its account's queue, so a screen sets `limit` to what it shows. */
 export function findSyncIssues(entries: readonly QueueEntry[], limit = Infinity): SyncIssue[] {
   const listedEntries = new Set(entries.filter(isFailed).slice(0, limit));
-  return [...groupBy(entries, (entry) => entry.accountId).values()].flatMap((queue) => {
-    const healthy = findSendable(queue).filter((entry) => !isFailed(entry));
-    return queue
+  return [...groupBy(entries, (entry) => entry.accountId).values()].flatMap((queue) =>
+    queue
       .filter((entry) => listedEntries.has(entry))
       .map((entry) => {
         const dependents = findDependents(queue, [entry]);
-        const waiting = isSetAside(entry) ? dependents : healthy.filter((later) => later.id > entry.id);
-        return { entry, waiting, dependents };
-      });
-  });
+        return { entry, waiting: isSetAside(entry) ? dependents : findWaiting(queue, [entry]), dependents };
+      }),
+  );
 }

@@ -8,7 +8,7 @@ interface StoredFeed {
   id: number;
   remoteId: string | null;
   urlKey: string;
-  confirmed: { folderIds: number[] };
+  confirmed: { isPresent: boolean; folderIds: number[] };
 }
 
 interface StoredFolder {
@@ -17,6 +17,12 @@ interface StoredFolder {
   /** The visible name, which may come from a change whose reply was lost. */
   name: string;
   isPresent: number;
+}
+
+/** Whether `remote` is another feed, to which the service has given the id of the removed feed `stored`. */
+export function isIdReused(stored: StoredFeed, remote: RemoteFeed): boolean {
+  // A feed that is known only from its articles has no URL.
+  return !stored.confirmed.isPresent && stored.urlKey !== '' && stored.urlKey !== getUrlKey(remote.feedUrl);
 }
 
 /** Maps remote feed ids to stored feeds: by id, else by URL, as for a subscribe whose reply was lost. */

@@ -1,6 +1,6 @@
 import type { ServiceId, SessionResponse } from '@riffle/contract';
 
-import { deleteAccount, insertAccount, listAccounts, updateAccount } from '@/db/accounts';
+import { deleteAccount, getAccount, insertAccount, listAccounts, updateAccount } from '@/db/accounts';
 import type { Account } from '@/domain/accounts';
 
 import type { SyncEnvironment } from './environment';
@@ -80,7 +80,10 @@ export async function removeAccount(
   accountId: number,
 ): Promise<{ isRevoked: boolean }> {
   const tokenRef = await environment.tokens.getToken(`account-${accountId}`);
+  const account = await getAccount(environment.db, accountId);
   await deleteAccount(environment.db, accountId);
   await environment.tokens.deleteToken(`account-${accountId}`);
-  return { isRevoked: tokenRef === null || (await revokeSession(environment, tokenRef)) };
+  // A synced account has no token reference after a change of backend; the former one holds its credentials.
+  if (tokenRef === null) return { isRevoked: account?.service === 'local' };
+  return { isRevoked: await revokeSession(environment, tokenRef) };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { FailureError } from '@/domain/failures';
 import { findSyncIssues } from '@/domain/queueSummary';
-import { MINUTE_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { createSyncedDevice } from '../../test/library/fixtures';
 import { AccountMismatchError, removeAccount, signInAgain } from './accounts';
 
@@ -92,6 +92,17 @@ describe('a 429', () => {
     expect((await device.getAccount(accountId)).status).toBe('ok');
   });
 
+  test('does not outlast a clock that is set back', async () => {
+    const { device, backend, articles } = await createQueuedRead(429);
+    await device.sync();
+    backend.failureStatus = null;
+
+    device.now -= 30 * DAY_MS;
+    await device.sync();
+
+    expect(articles[0].isRead).toBe(true);
+  });
+
   test('schedules the next run for the retry time', async () => {
     const { device } = await createQueuedRead(429);
 
@@ -163,4 +174,11 @@ test('removing an account deletes its articles, queue and credentials', async ()
   expect(await device.listQueue()).toEqual([]);
   expect(await device.runtime.tokens.getToken(`account-${accountId}`)).toBeNull();
   expect(backend.listBodies('signOut')).toEqual([{ tokenRef: 'freshrss:reader' }]);
+});
+
+test('removing an account whose credentials are on another backend does not claim to revoke them', async () => {
+  const { device, accountId } = await createSyncedDevice();
+  await device.runtime.tokens.deleteToken(`account-${accountId}`);
+
+  expect(await removeAccount(device.runtime, accountId)).toEqual({ isRevoked: false });
 });

@@ -191,3 +191,50 @@ test("an automatic sync keeps to the service's pull interval", async () => {
 
   expect(backend.requests).toEqual([]);
 });
+
+test("reconnecting keeps to the service's pull interval, and ends the offline status", async () => {
+  const { device, backend, accountId } = await createSyncedDevice([], 'inoreader');
+  backend.requests.length = 0;
+
+  for (const isOnline of [false, true]) {
+    device.isOnline = isOnline;
+    await device.sync('automatic');
+  }
+
+  expect(backend.requests).toEqual([]);
+  expect(await device.getAccount(accountId)).toMatchObject({ status: 'ok', lastFailure: null });
+});
+
+test('a starred article that a feed service deletes is kept here', async () => {
+  const { device, backend, service, articles } = await createSyncedDevice(['A']);
+  service.articles.clear();
+  vi.spyOn(backend, 'pullPage').mockResolvedValue({ ...EMPTY_PAGE, deletedIds: [articles[0].id] });
+
+  await device.markByTitle('star', 'A');
+  await device.sync();
+
+  expect(await device.listTitles({ filter: 'starred' })).toEqual(['A']);
+});
+
+test('a star removed elsewhere from an article that has outlived its feed is removed here', async () => {
+  const { device, service, feed } = await createSyncedDevice();
+  const article = service.addArticle({ ...feed, id: 'feed/gone' }, { isStarred: true });
+  await device.sync();
+
+  article.isStarred = false;
+  await device.sync();
+
+  expect(await device.listTitles({ filter: 'starred' })).toEqual([]);
+});
+
+test('a read-later item that leaves the unread list is archived or deleted, as on the service', async () => {
+  const { device, accountId, service, articles } = await createSyncedDevice(['A', 'B'], 'wallabag');
+
+  articles[0].isRead = true;
+  service.articles.delete(articles[1].id);
+  await device.sync();
+
+  expect(
+    await device.listArticles({ source: { kind: 'account', id: accountId }, filter: 'all' }),
+  ).toMatchObject([{ title: 'A', isRead: true }]);
+});

@@ -1,5 +1,5 @@
 import { getAccount, updateAccount } from '@/db/accounts';
-import type { AccountStatus } from '@/domain/accounts';
+import type { Account, AccountStatus } from '@/domain/accounts';
 import {
   FailureError,
   isAuthFailure,
@@ -8,13 +8,11 @@ import {
   toFailure,
   type Failure,
 } from '@/domain/failures';
-import { SECOND_MS } from '@/domain/time';
 
 import { syncBackendAccount } from './backend/syncBackendAccount';
 import type { SyncRun } from './environment';
 import { refreshLocalAccount } from './local/refreshLocalAccount';
-
-const DEFAULT_PAUSE_SECONDS = 60;
+import { getPauseDuration, isPaused } from './schedule';
 
 function getStatusAfter(failure: Failure, previousStatus: AccountStatus): AccountStatus {
   if (isAuthFailure(failure) || previousStatus === 'authFailed') return 'authFailed';
@@ -22,25 +20,35 @@ function getStatusAfter(failure: Failure, previousStatus: AccountStatus): Accoun
 }
 
 function recordFailure({ db, account, getTime }: SyncRun, failure: Failure): Promise<void> {
-  const pauseMs = (failure.retryAfterSeconds ?? DEFAULT_PAUSE_SECONDS) * SECOND_MS;
   return updateAccount(db, account.id, {
     status: getStatusAfter(failure, account.status),
     lastFailure: failure,
-    pausedUntil: failure.code === 'rate_limited' ? getTime() + pauseMs : null,
+    pausedUntil: failure.code === 'rate_limited' ? getTime() + getPauseDuration(failure) : null,
   });
+}
+
+/** Any other failure makes a pull due at once. If this one did, a patchy network would use up the quota. */
+async function clearOfflineFailure(run: SyncRun): Promise<Account> {
+  const { db, account } = run;
+  if (account.status !== 'offline' || account.lastFailure?.code !== 'offline') return account;
+  const cleared = { status: 'ok', lastFailure: null } as const;
+  await updateAccount(db, account.id, cleared);
+  run.notifyChange(['accounts']);
+  return { ...account, ...cleared };
 }
 
 /** Runs one send and, if due, one pull, and records the outcome on the account. */
 export async function runAccount(context: Omit<SyncRun, 'account'>, accountId: number): Promise<void> {
   const { db, request, getTime } = context;
   const account = await getAccount(db, accountId);
-  if (!account || (account.pausedUntil ?? 0) > getTime()) return;
+  if (!account || isPaused(account.pausedUntil, account.lastFailure, getTime())) return;
   // Some services throttle an address that repeats a refused password.
   if (account.status === 'authFailed' && request.pull !== 'always') return;
 
   const run = { ...context, account };
   try {
     if (!run.isOnline()) throw new FailureError(OFFLINE_FAILURE);
+    run.account = await clearOfflineFailure(run);
     if (account.pausedUntil !== null) await updateAccount(db, accountId, { pausedUntil: null });
     const hasPulled =
       account.service === 'local'

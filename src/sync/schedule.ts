@@ -1,12 +1,14 @@
 import { getAccount } from '@/db/accounts';
 import { listChanges } from '@/db/pendingChanges';
+import type { Failure } from '@/domain/failures';
 import { findSendable } from '@/domain/queueRules';
-import { SECOND_MS } from '@/domain/time';
+import { isWaitRunning, SECOND_MS } from '@/domain/time';
 
 import type { SyncEnvironment, SyncRequest, SyncRun } from './environment';
 
 /** No event tells the device that an unreachable backend is back. */
 const BACKEND_PROBE_INTERVAL_MS = 30 * SECOND_MS;
+const DEFAULT_PAUSE_SECONDS = 60;
 const PULL_MODES: readonly SyncRequest['pull'][] = ['none', 'ifDue', 'always'];
 
 export function mergeRequests(first: SyncRequest, second: SyncRequest): SyncRequest {
@@ -14,6 +16,15 @@ export function mergeRequests(first: SyncRequest, second: SyncRequest): SyncRequ
     pull: PULL_MODES.indexOf(first.pull) > PULL_MODES.indexOf(second.pull) ? first.pull : second.pull,
     skipsBackoff: first.skipsBackoff || second.skipsBackoff,
   };
+}
+
+export function getPauseDuration(failure: Failure | null): number {
+  return (failure?.retryAfterSeconds ?? DEFAULT_PAUSE_SECONDS) * SECOND_MS;
+}
+
+/** `failure` is the one that set `pausedUntil`. */
+export function isPaused(pausedUntil: number | null, failure: Failure | null, now: number): boolean {
+  return isWaitRunning(pausedUntil, getPauseDuration(failure), now);
 }
 
 export function isPullDue({ request, account, getTime }: SyncRun, minIntervalMs: number): boolean {

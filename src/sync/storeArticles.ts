@@ -3,6 +3,7 @@ import { getSiteDomain } from '@riffle/feeds/domains';
 import { summarizeHtml } from '@riffle/feeds/html';
 import { resolveHttpUrl } from '@riffle/feeds/urls';
 
+import { findArticleBodies } from '@/db/articleBodies';
 import {
   findHeldArticles,
   insertArticles,
@@ -19,7 +20,6 @@ import { getHost } from '@/domain/urls';
 
 /** Keeps each transaction, and each stretch of JavaScript, short enough for the screen to stay responsive. */
 const ARTICLES_PER_TRANSACTION = 100;
-const HASHED_PREFIX_LENGTH = 500;
 
 export interface IncomingArticle extends Omit<RemoteArticle, 'feedId'> {
   feedId: number;
@@ -27,11 +27,9 @@ export interface IncomingArticle extends Omit<RemoteArticle, 'feedId'> {
   baseUrl: string | null;
 }
 
-/** Hashing every body on every refresh would be slow on a phone, and an edit rarely keeps the length. */
-function hashContent({ title, url, contentHtml }: IncomingArticle): number {
-  return hashRemoteId(
-    `${title}\n${url}\n${contentHtml.length}\n${contentHtml.slice(0, HASHED_PREFIX_LENGTH)}`,
-  );
+/** The body is compared as text instead, since hashing it would be slow on a phone. */
+function hashDetails({ title, url, author }: IncomingArticle): number {
+  return hashRemoteId(`${title}\n${url}\n${author}`);
 }
 
 function selectOutboundLinks(urls: readonly string[], article: IncomingArticle): OutboundLink[] {
@@ -51,7 +49,7 @@ function buildContent(article: IncomingArticle, ageMs: number): ArticleContent {
     author: article.author,
     excerpt: summary.excerpt,
     imageUrl: resolveHttpUrl(article.imageUrl, article.baseUrl) ?? summary.imageUrl,
-    contentHash: hashContent(article),
+    contentHash: hashDetails(article),
     baseUrl: article.baseUrl,
     contentHtml: article.contentHtml,
     links: ageMs <= HOT_LINK_WINDOW_MS ? selectOutboundLinks(summary.links, article) : [],
@@ -69,6 +67,10 @@ async function storeChunk(
     accountId,
     articles.map((article) => article.id),
   );
+  const heldBodies = await findArticleBodies(
+    db,
+    [...heldArticles.values()].map(({ id }) => id),
+  );
   const added: NewArticle[] = [];
   const edited: { articleId: number; content: ArticleContent }[] = [];
   for (const article of articles) {
@@ -77,7 +79,7 @@ async function storeChunk(
       // A missing or future date becomes the time first seen.
       const publishedAt = Math.min(article.publishedAt ?? now, now);
       added.push({ ...article, publishedAt, content: buildContent(article, now - publishedAt) });
-    } else if (held.contentHash !== hashContent(article)) {
+    } else if (held.contentHash !== hashDetails(article) || heldBodies.get(held.id) !== article.contentHtml) {
       edited.push({ articleId: held.id, content: buildContent(article, now - held.publishedAt) });
     }
   }

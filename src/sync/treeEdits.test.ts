@@ -171,6 +171,16 @@ describe('an edit that the service cannot store', () => {
     expect((await device.findFeed('News')).isLocalOnly).toBe(false);
   });
 
+  test('ends when the service gives a new feed the same title', async () => {
+    const { device, accountId } = await createSyncedDevice([], 'ttrss');
+    const feedId = await device.subscribe(accountId, FEED_URL);
+    await device.applyEdit(accountId, { kind: 'renameFeed', feedId, title: 'blog.example' });
+
+    await device.sync();
+
+    expect((await device.findFeed('blog.example')).isLocalOnly).toBe(false);
+  });
+
   test('keeps a new feed in a local-only folder', async () => {
     const { device, accountId } = await createSyncedDevice([], 'ttrss');
     const folderId = await device.createFolder(accountId, 'Tech');

@@ -1,12 +1,13 @@
 import type { ServiceId } from '@riffle/contract';
 import { onTestFinished } from 'vitest';
+import type { BackendApi } from '@/api/backendApi';
 import { openMemoryDriver } from './memoryDriver';
 import { TestDevice } from './testDevice';
 
-export async function createDevice() {
+export async function createDevice(api?: BackendApi) {
   const driver = await openMemoryDriver();
   onTestFinished(() => driver.close());
-  return new TestDevice(driver).launch();
+  return new TestDevice(driver, api).launch();
 }
 
 /** A device with one synced account, whose feed "News" holds unread articles with these titles, newest first. */

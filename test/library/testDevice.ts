@@ -1,5 +1,6 @@
 import type { ServiceId } from '@riffle/contract';
 import { createHash } from 'node:crypto';
+import type { BackendApi } from '@/api/backendApi';
 import { createDirectFeedClient } from '@/api/directFeedClient';
 import { createTokenStore, type SecretStore } from '@/api/tokenStore';
 import { getAccount } from '@/db/accounts';
@@ -41,7 +42,11 @@ export class TestDevice {
   readonly reportedErrors: unknown[] = [];
   private readonly tokens = createTokenStore(createMemorySecretStore(), () => 'https://backend.example');
 
-  constructor(readonly driver: SqlDriver) {}
+  /** `api` replaces the stand-in backend. */
+  constructor(
+    readonly driver: SqlDriver,
+    private readonly api?: BackendApi,
+  ) {}
 
   get db() {
     return this.runtime.db;
@@ -52,7 +57,7 @@ export class TestDevice {
     this.timers.clear();
     const environment: Omit<Runtime, 'engine'> = {
       db: await openDatabase(driver),
-      api: this.backend,
+      api: this.api ?? this.backend,
       tokens: this.tokens,
       ...createDirectFeedClient(fetch),
       hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),

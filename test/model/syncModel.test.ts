@@ -33,10 +33,7 @@ test(
 test('the model fails when a pull may overwrite a pending mark', { timeout: HOUR_MS }, async () => {
   const removeGuard = (driver: SqlDriver): SqlDriver => ({
     query: (sql, parameters) =>
-      driver.query(
-        sql.replace(/"(?:read|star)State" = \? and (?=true|feedId)/, '? is not null and '),
-        parameters,
-      ),
+      driver.query(sql.replace(/(?<=!= \?\s+and )"(?:read|star)State" = \?/, '? is not null'), parameters),
   });
 
   const result = await fc.check(createProperty(removeGuard), {

@@ -163,6 +163,11 @@ export const INITIAL_SCHEMA: readonly string[] = [
     unique (query, source)
   )`,
 
+  `create table revisionTimes (
+    revision integer primary key,
+    recordedAt integer not null
+  )`,
+
   `create table counters (
     revision integer not null,
     lastArticleId integer not null,

@@ -7,6 +7,8 @@ import {
   findUnlistedArticleIds,
   getConfirmedChecksums,
   LISTED_VALUE,
+  listRemoteIds,
+  type BucketListing,
 } from '@/db/confirmedMarks';
 import { runInTransaction, toFlag } from '@/db/sqlHelpers';
 import type { MarkField } from '@/domain/changes';
@@ -14,28 +16,50 @@ import { splitIntoChunks } from '@/domain/collections';
 import { DAY_MS } from '@/domain/time';
 
 import type { BackendRun } from '../environment';
-import { fetchMissingArticles } from './remoteArticles';
+import { deleteRemoteArticles, fetchArticlesById } from './remoteArticles';
 
 /** Services do not report the articles that they purge, so even a change feed needs a periodic comparison. */
 const FULL_CHECK_INTERVAL_MS = DAY_MS;
 const BUCKETS_PER_TRANSACTION = 16;
 
+/**
+ * An article also leaves a list when the service deletes it. Where that must not be taken for an unstar or an
+ * archive, the articles are requested first.
+ */
+async function confirmUnlisted(run: BackendRun, field: MarkField, listing: BucketListing): Promise<void> {
+  const { db, account } = run;
+  if (field === 'starred' || run.service.kind === 'readLater') {
+    const remoteIds = await listRemoteIds(db, await findUnlistedArticleIds(db, account.id, field, listing));
+    await deleteRemoteArticles(run, await fetchArticlesById(run, remoteIds));
+  }
+  await runInTransaction(db, async (tx) =>
+    confirmMarks(
+      tx,
+      field,
+      !LISTED_VALUE[field],
+      await findUnlistedArticleIds(tx, account.id, field, listing),
+    ),
+  );
+}
+
 /** Confirms the service's side of the differing buckets, and returns the remote ids that the device lacks. */
 async function applyDifference(
-  { db, account, notifyChange }: BackendRun,
+  run: BackendRun,
   field: MarkField,
   bucketCount: number,
   difference: SetDifference | null,
 ): Promise<string[]> {
-  if (!difference) return [];
+  if (!difference || difference.buckets.length === 0) return [];
   const listedValue = LISTED_VALUE[field];
   let missingIds: string[] = [];
+  let listedArticleIds: number[] = [];
   for (const buckets of splitIntoChunks(difference.buckets, BUCKETS_PER_TRANSACTION)) {
     const remoteIds = buckets.flatMap((bucket) => bucket.ids);
-    await runInTransaction(db, async (tx) => {
-      const heldArticles = await findHeldArticles(tx, account.id, remoteIds);
+    await runInTransaction(run.db, async (tx) => {
+      const heldArticles = await findHeldArticles(tx, run.account.id, remoteIds);
       const listed = [...heldArticles.values()];
       missingIds = missingIds.concat(remoteIds.filter((remoteId) => !heldArticles.has(remoteId)));
+      listedArticleIds = listedArticleIds.concat(listed.map((article) => article.id));
 
       const newlyListed = listed.filter((article) => article[field] !== toFlag(listedValue));
       await confirmMarks(
@@ -44,17 +68,17 @@ async function applyDifference(
         listedValue,
         newlyListed.map((article) => article.id),
       );
-      if (!difference.isComplete) return;
-      const unlistedIds = await findUnlistedArticleIds(tx, account.id, field, {
-        bucketCount,
-        bucketIndexes: buckets.map((bucket) => bucket.index),
-        listedArticleIds: listed.map((article) => article.id),
-        truncatedRemoteFeedIds: difference.truncatedFeedIds,
-      });
-      await confirmMarks(tx, field, !listedValue, unlistedIds);
     });
-    notifyChange(['articles']);
   }
+  if (difference.isComplete) {
+    await confirmUnlisted(run, field, {
+      bucketCount,
+      bucketIndexes: difference.buckets.map((bucket) => bucket.index),
+      listedArticleIds,
+      truncatedRemoteFeedIds: difference.truncatedFeedIds,
+    });
+  }
+  run.notifyChange(['articles']);
   return missingIds;
 }
 
@@ -72,7 +96,7 @@ export async function compareWithService(run: BackendRun): Promise<void> {
     starredDigest: encodeDigest(starredChecksums),
     isFullCheck,
   });
-  await fetchMissingArticles(run, [
+  await fetchArticlesById(run, [
     ...(await applyDifference(run, 'read', unreadChecksums.length, unread)),
     ...(await applyDifference(run, 'starred', starredChecksums.length, starred)),
   ]);

@@ -1,14 +1,18 @@
 import type { PullResponse } from '@riffle/contract';
 
 import { getAccount, updateAccount } from '@/db/accounts';
-import { deleteArticles, findHeldArticles } from '@/db/articleStorage';
 import { confirmTree } from '@/db/confirmedTree';
 import { listMustReadRemoteIds } from '@/db/mustRead';
 import { listChanges } from '@/db/pendingChanges';
 import { runInTransaction } from '@/db/sqlHelpers';
 
 import type { BackendRun } from '../environment';
-import { fetchMissingArticles, storeRemoteArticles, storeRemoteStates } from './remoteArticles';
+import {
+  deleteRemoteArticles,
+  fetchArticlesById,
+  storeRemoteArticles,
+  storeRemoteStates,
+} from './remoteArticles';
 import { sendQueue } from './sendQueue';
 
 async function storeTree(
@@ -23,17 +27,6 @@ async function storeTree(
   notifyChange(['tree', 'articles']);
 }
 
-async function deleteRemoteArticles({ db, account }: BackendRun, remoteIds: string[]): Promise<void> {
-  if (remoteIds.length === 0) return;
-  await runInTransaction(db, async (tx) => {
-    const heldArticles = await findHeldArticles(tx, account.id, remoteIds);
-    await deleteArticles(
-      tx,
-      [...heldArticles.values()].map((article) => article.id),
-    );
-  });
-}
-
 async function requestPage(run: BackendRun, cursor: string | null): Promise<PullResponse> {
   const { treeDigest, lastSyncAt } = (await getAccount(run.db, run.account.id)) ?? run.account;
   // Order matters only in a first sync; a later one would pay for the list on every request.
@@ -44,13 +37,13 @@ async function requestPage(run: BackendRun, cursor: string | null): Promise<Pull
 /** The cursor is written last, so an interrupted page is pulled again. */
 async function storePageArticles(run: BackendRun, page: PullResponse): Promise<void> {
   await storeRemoteArticles(run, page.articles);
-  await fetchMissingArticles(run, await storeRemoteStates(run, page.states));
+  await fetchArticlesById(run, await storeRemoteStates(run, page.states));
   await deleteRemoteArticles(run, page.deletedIds);
   await updateAccount(run.db, run.account.id, {
     cursor: page.cursor,
     lastFullCheckAt: page.needsFullCheck ? null : undefined,
   });
-  if (page.states.length > 0 || page.deletedIds.length > 0) run.notifyChange(['articles']);
+  if (page.states.length > 0) run.notifyChange(['articles']);
 }
 
 /** Stores `page` and returns the one after it. */

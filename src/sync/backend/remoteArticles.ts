@@ -1,7 +1,7 @@
 import { MAX_ARTICLE_IDS, type RemoteArticle, type RemoteArticleState } from '@riffle/contract';
 
-import { findHeldArticles } from '@/db/articleStorage';
-import { confirmMarks } from '@/db/confirmedMarks';
+import { deleteArticles, findHeldArticles } from '@/db/articleStorage';
+import { confirmMarks, detachStars } from '@/db/confirmedMarks';
 import { findFeedsByRemoteId, insertHiddenFeed } from '@/db/feeds';
 import { runInTransaction, toFlag } from '@/db/sqlHelpers';
 import { MARKS } from '@/domain/changes';
@@ -71,9 +71,28 @@ export async function storeRemoteArticles(
   run.notifyChange(['articles']);
 }
 
-export async function fetchMissingArticles(run: BackendRun, remoteIds: readonly string[]): Promise<void> {
-  for (const ids of splitIntoChunks([...new Set(remoteIds)], MAX_ARTICLE_IDS)) {
+/** Fetches and stores these articles, and returns the remote ids that the service no longer holds. */
+export async function fetchArticlesById(run: BackendRun, remoteIds: readonly string[]): Promise<string[]> {
+  const omittedIds = new Set(remoteIds);
+  for (const ids of splitIntoChunks([...omittedIds], MAX_ARTICLE_IDS)) {
     const { articles } = await run.api.fetchArticles({ tokenRef: run.tokenRef, ids });
     await storeRemoteArticles(run, articles);
+    for (const { id } of articles) omittedIds.delete(id);
   }
+  return [...omittedIds];
+}
+
+/** A feed service purges by itself, so starred articles stay. On a read-later service, only the reader deletes. */
+export async function deleteRemoteArticles(run: BackendRun, remoteIds: readonly string[]): Promise<void> {
+  if (remoteIds.length === 0) return;
+  await runInTransaction(run.db, async (tx) => {
+    const heldArticles = await findHeldArticles(tx, run.account.id, remoteIds);
+    const articleIds = [...heldArticles.values()].map((article) => article.id);
+    const keptIds = new Set(run.service.kind === 'feedSync' ? await detachStars(tx, articleIds) : []);
+    await deleteArticles(
+      tx,
+      articleIds.filter((id) => !keptIds.has(id)),
+    );
+  });
+  run.notifyChange(['articles', 'queue']);
 }

@@ -1,11 +1,14 @@
-import type { OperationResponse } from '@riffle/contract';
+import type { Operation, OperationResponse } from '@riffle/contract';
 
 import { requestFullCheck, updateAccount } from '@/db/accounts';
 import { confirmEdit } from '@/db/confirmedEdits';
+import { updateFolder } from '@/db/folders';
 import { deletePendingChanges, listChanges } from '@/db/pendingChanges';
 import type { Database } from '@/db/schema';
 import { runInTransaction } from '@/db/sqlHelpers';
+import { listFeedRows } from '@/db/treeLayers';
 import { isTreeEdit, type Edit, type PendingChange, type TreeEdit } from '@/domain/changes';
+import { toFailure } from '@/domain/failures';
 import { getTargetKey, isSupersededBy } from '@/domain/queueRules';
 
 import type { BackendRun } from '../environment';
@@ -55,14 +58,30 @@ async function acknowledgeEdit(
   await updateAccount(tx, accountId, { treeDigest: null });
 }
 
+function hasImplicitFolders({ service }: BackendRun): boolean {
+  return service.capabilities.createFolder === 'implicit';
+}
+
+/** Most services drop an implicit folder with its last feed. Like a new one, it is then renamed on the device alone. */
+async function sendOperation(run: BackendRun, edit: Edit, operation: Operation): Promise<OperationResponse> {
+  try {
+    return await run.api.sendOperation({ tokenRef: run.tokenRef, operation });
+  } catch (error) {
+    if (edit.kind !== 'renameFolder' || !hasImplicitFolders(run) || toFailure(error).code !== 'rejected')
+      throw error;
+    const feeds = await listFeedRows(run.db, { accountId: run.account.id });
+    if (feeds.some(({ confirmed }) => confirmed.folderIds.includes(edit.folderId))) throw error;
+    await updateFolder(run.db, edit.folderId, { remoteId: null });
+    return EMPTY_RESPONSE;
+  }
+}
+
 export async function sendEdit(run: BackendRun, change: PendingChange, edit: Edit): Promise<void> {
-  const isImplicit = edit.kind === 'createFolder' && run.service.capabilities.createFolder === 'implicit';
+  const isImplicit = edit.kind === 'createFolder' && hasImplicitFolders(run);
   const operation = await runInTransaction(run.db, async (tx) => {
     const isPending = (await listChanges(tx, { id: change.id })).length > 0;
     return isPending && !isImplicit ? buildOperation(tx, change.accountId, edit) : null;
   });
-  const response = operation
-    ? await run.api.sendOperation({ tokenRef: run.tokenRef, operation })
-    : EMPTY_RESPONSE;
+  const response = operation ? await sendOperation(run, edit, operation) : EMPTY_RESPONSE;
   await runInTransaction(run.db, (tx) => acknowledgeEdit(tx, change, edit, response));
 }

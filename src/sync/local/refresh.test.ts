@@ -5,7 +5,7 @@ import { setFeedsMustRead } from '@/db/mustRead';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { startHttpServer } from '../../../test/backend/httpServer';
 import { createDevice } from '../../../test/library/fixtures';
-import { addLocalAccount } from '../accounts';
+import { addLocalAccount, removeAccount } from '../accounts';
 
 function buildItem(title: string, elements = `<guid>${title}</guid>`) {
   return `<item><title>${title}</title>${elements}</item>`;
@@ -69,6 +69,19 @@ test('an edited item is updated, also in the search index, and stays read', asyn
   expect(await device.listArticles({ filter: 'all', query: 'draft' })).toEqual([]);
 });
 
+test('a correction that keeps the length of a long item is stored', async () => {
+  const serveItem = (ending: string) =>
+    serveBody(
+      buildFeed(buildItem('A', `<guid>1</guid><description>${'Text. '.repeat(200)}${ending}</description>`)),
+    );
+  const { device, site } = await createLocalFeeds(serveItem('north'));
+
+  site.handleRequest = serveItem('south');
+  await device.sync();
+
+  expect(await device.listTitles({ query: 'south' })).toEqual(['A']);
+});
+
 test('an item dated next year keeps the time when it was first seen', async () => {
   const item = buildItem('A', '<guid>1</guid><pubDate>Sat, 01 Jan 2028 00:00:00 GMT</pubDate>');
   const { device, site } = await createLocalFeeds(serveBody(buildFeed(item)));
@@ -102,6 +115,7 @@ describe('retention', () => {
     const setup = await createLocalFeeds(serveBody(buildFeed(...items)));
     await setup.device.markByTitle('read', 'Read', 'Starred');
     await setup.device.markByTitle('star', 'Starred');
+    await setup.device.sync();
     setup.device.now += ageDays * DAY_MS;
     await setup.device.sync();
     return setup;
@@ -123,6 +137,20 @@ describe('retention', () => {
     await device.sync();
 
     expect(await device.listTitles()).toEqual(['New', 'Unread']);
+  });
+
+  test.each([
+    [0, ['Starred', 'Unread']],
+    [1, ['Starred']],
+  ])('%i days after an old article is read keeps %j', async (dayCount, expectedTitles) => {
+    const { device } = await createAgedLibrary(91);
+    await device.markByTitle('read', 'Unread');
+    await device.sync();
+
+    device.now += dayCount * DAY_MS;
+    await device.sync();
+
+    expect(await device.listTitles({ filter: 'all' })).toEqual(expectedTitles);
   });
 
   test('keeps old articles while their bulk mark can be undone', async () => {
@@ -219,4 +247,33 @@ test('subscribing again after unsubscribing brings the articles back', async () 
   await device.sync('edit');
 
   expect(await device.listTitles()).toEqual(['A']);
+});
+
+test('subscribing again during a refresh brings the articles back', async () => {
+  const serveFeed = serveBody(buildFeed(buildItem('A')));
+  const { device, site, accountId, feedIds } = await createLocalFeeds(serveFeed);
+  site.handleRequest = async (request, response) => {
+    site.handleRequest = serveFeed;
+    await device.applyEdit(accountId, { kind: 'unsubscribe', feedId: feedIds[0] });
+    await device.subscribe(accountId, `${site.url}/0`);
+    serveFeed(request, response);
+  };
+
+  await device.sync();
+  await device.sync('edit');
+
+  expect(await device.listTitles()).toEqual(['A']);
+});
+
+test('removing the account during a refresh stops its requests', async () => {
+  const { device, site, accountId } = await createLocalFeeds(serveBody(buildFeed()), 30);
+  site.requests.length = 0;
+  site.handleRequest = async (_request, response) => {
+    await removeAccount(device.runtime, accountId);
+    response.end(buildFeed());
+  };
+
+  await device.sync();
+
+  expect(site.requests).toHaveLength(4);
 });

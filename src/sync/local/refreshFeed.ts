@@ -3,7 +3,7 @@ import { getUrlKey } from '@riffle/feeds/urls';
 
 import type { FeedResponse } from '@/api/backendApi';
 import { updateFeeds } from '@/db/feeds';
-import { isFeedSubscribed, type LocalFeed } from '@/db/localFeeds';
+import { findLocalFeed, type LocalFeed } from '@/db/localFeeds';
 import { parseJson, toJson } from '@/db/sqlHelpers';
 import { createStatusFailure, FailureError } from '@/domain/failures';
 import { SECOND_MS } from '@/domain/time';
@@ -45,8 +45,10 @@ export async function fetchFeedIfChanged(run: SyncRun, feed: LocalFeed): Promise
 }
 
 /** Parses and stores a fetched feed. Its validators are written last, so an interrupted store is repeated. */
-export async function storeFetchedFeed(run: SyncRun, feed: LocalFeed, response: ChangedFeed): Promise<void> {
-  if (!(await isFeedSubscribed(run.db, feed.id))) return;
+export async function storeFetchedFeed(run: SyncRun, feedId: number, response: ChangedFeed): Promise<void> {
+  // The reader may have unsubscribed, or subscribed again, during the request.
+  const feed = await findLocalFeed(run.db, feedId);
+  if (!feed) return;
   const { etag, lastModified, bodyHash, finalUrl } = response;
   let isSameFeed = bodyHash === feed.bodyHash;
   let metadata = {};

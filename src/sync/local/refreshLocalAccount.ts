@@ -1,8 +1,8 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { updateFeeds, updatePostingRates } from '@/db/feeds';
-import { listLocalFeeds, type LocalFeed } from '@/db/localFeeds';
-import { runInTransaction, toJson } from '@/db/sqlHelpers';
+import { findLocalFeed, listLocalFeeds, type LocalFeed } from '@/db/localFeeds';
+import { parseNullableJson, runInTransaction, toJson } from '@/db/sqlHelpers';
 import { rebuildTree } from '@/db/treeLayers';
 import {
   FailureError,
@@ -15,7 +15,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { getHost } from '@/domain/urls';
 
 import type { SyncRun } from '../environment';
-import { isPullDue } from '../schedule';
+import { isPaused, isPullDue } from '../schedule';
 import { fetchFeedIfChanged, storeFetchedFeed } from './refreshFeed';
 import { hasUncheckedUrl, resolveSiteUrl } from './resolveSiteUrl';
 
@@ -49,7 +49,7 @@ class FeedRefresh {
     await Promise.all(
       feeds.map(async (feed) => {
         const host = this.getHostState(feed);
-        await host.limitConcurrency(() => this.limitFeeds(() => this.refreshFeed(feed, host)));
+        await host.limitConcurrency(() => this.limitFeeds(() => this.refreshFeed(feed.id, host)));
         fetchedCount += 1;
         reportProgress({ phase: 'fetching', fetchedCount, feedCount: feeds.length });
       }),
@@ -70,7 +70,7 @@ class FeedRefresh {
 
   private async fetchAndStore(feed: LocalFeed): Promise<void> {
     const response = await fetchFeedIfChanged(this.run, feed);
-    if (response) await this.limitStores(() => storeFetchedFeed(this.run, feed, response));
+    if (response) await this.limitStores(() => storeFetchedFeed(this.run, feed.id, response));
     else this.unchangedFeedIds.push(feed.id);
   }
 
@@ -80,8 +80,10 @@ class FeedRefresh {
     if (resolvedFeed) await this.fetchAndStore(resolvedFeed);
   }
 
-  private async refreshFeed(feed: LocalFeed, host: HostState): Promise<void> {
-    if (this.accountFailure) return;
+  private async refreshFeed(feedId: number, host: HostState): Promise<void> {
+    // A pass can take minutes, during which the feed or its account may be removed.
+    const feed = await findLocalFeed(this.run.db, feedId);
+    if (!feed || this.accountFailure) return;
     try {
       if (host.throttleFailure) throw new FailureError(host.throttleFailure);
       await this.fetchAndStore(feed).catch((error: unknown) => this.retryAsSite(feed, error));
@@ -110,7 +112,9 @@ export async function refreshLocalAccount(run: SyncRun): Promise<boolean> {
   const newFeeds = allFeeds.filter((feed) => feed.lastSuccessAt === null && feed.lastFailure === null);
   const hasOnlyNewFeeds = newFeeds.length > 0 && newFeeds.length === allFeeds.length;
   const isDue = hasOnlyNewFeeds || isPullDue(run, MIN_REFRESH_INTERVAL_MS);
-  const feeds = isDue ? allFeeds.filter((feed) => (feed.pausedUntil ?? 0) <= getTime()) : newFeeds;
+  const feeds = isDue
+    ? allFeeds.filter((feed) => !isPaused(feed.pausedUntil, parseNullableJson(feed.lastFailure), getTime()))
+    : newFeeds;
   if (feeds.length === 0) return isDue;
   try {
     await new FeedRefresh(run).refreshFeeds(feeds);
