@@ -35,6 +35,7 @@ test('a site with two feeds offers a choice, and marks the one already followed'
   await choices.last().click();
   await expectAccessibleInBothSchemes(page);
   await page.getByTestId('button-subscribe').click();
+  await expect(page.getByTestId('add-feed-sheet')).toBeHidden();
 
   await openSubscribeLink(page, siteUrl);
   await expect(choices.filter({ hasText: 'Following' })).toHaveCount(2);

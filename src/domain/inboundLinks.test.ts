@@ -54,7 +54,6 @@ test('an OAuth response after a cold start drops its code', () => {
 test.each([
   ['riffle://debug/reset-pending', '/debug/reset-pending'],
   ['riffle://article?url=a%26b', '/article?url=a%26b'],
-  ['https://riffle.invalid/article/link?url=a%26b', '/article/link?url=a%26b'],
   ['riffle:///', '/'],
   ['https://app.example/article?url=a', 'https://app.example/article?url=a'],
 ])('%s resolves to %s', (link, expectedPath) => {

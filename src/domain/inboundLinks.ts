@@ -3,8 +3,7 @@ export const HANDOFF_ORIGIN = 'https://riffle.invalid';
 
 const MAX_SHARED_TEXT_LENGTH = 200;
 const FEED_LINK = /^feeds?:/i;
-/** Handoff prefixes a route with the router's `headOrigin`. */
-const APP_LINK = /^(?:riffle:\/{2,3}|https:\/\/riffle\.invalid\/)([^?#]*?)\/?(?:\?(.*))?$/i;
+const APP_LINK = /^riffle:\/{2,3}([^?#]*?)\/?(?:\?(.*))?$/i;
 /** A sender that does not encode the value leaves the feed URL's own `&` and `+` in the link's query. */
 const UNENCODED_URL_PARAMETER = /^url=([a-z]+:\/\/[^&]*\?[^&]*=.*)$/i;
 
