@@ -111,7 +111,7 @@ export class StandInService {
     return { feed: null, folders: [] };
   }
 
-  private hasImplicitFolders() {
+  hasImplicitFolders() {
     return SERVICES[this.serviceId].capabilities.createFolder === 'implicit';
   }
 

@@ -1,9 +1,10 @@
-import type { MarksRequest, OperationRequest } from '@riffle/contract';
+import type { MarksRequest, OperationRequest, ServiceId } from '@riffle/contract';
 import { expect } from 'vitest';
 import type { SqlDriver } from '@/db/driver';
 import { discardChanges, restoreReceipt } from '@/db/reset';
 import { isMark } from '@/domain/changes';
 import { FailureError } from '@/domain/failures';
+import { ISSUE_ATTEMPT_COUNT } from '@/domain/queueRules';
 import { HOUR_MS } from '@/domain/time';
 import type { RecordedRequest } from '../backend/standInBackend';
 import type { StandInService } from '../backend/standInService';
@@ -46,11 +47,16 @@ export class Simulation {
     private readonly device: TestDevice,
     private readonly accountId: number,
     private readonly service: StandInService,
-  ) {}
+  ) {
+    // An implicit folder exists only with a feed, and a rename ends its identity.
+    if (!service.hasImplicitFolders()) return;
+    for (const letter of [...PERMANENT_FOLDER_LETTERS, TRANSIENT_FOLDER_LETTER])
+      this.contestedKeys.add(`name:${letter}`);
+  }
 
-  static async start(driver: SqlDriver) {
+  static async start(driver: SqlDriver, serviceId: ServiceId) {
     const device = await new TestDevice(driver).launch();
-    const { accountId, service } = await device.addAccount('miniflux');
+    const { accountId, service } = await device.addAccount(serviceId);
     device.backend.pageSize = 2;
     const [folder] = PERMANENT_FOLDER_LETTERS.map((letter) => service.addFolder(letter));
     const feeds = PERMANENT_FEED_URLS.map((feedUrl) =>
@@ -68,6 +74,7 @@ export class Simulation {
     if (step.type === 'reset') await this.resetQueue(step.isMarksOnly);
     if (step.type === 'restore') await this.restoreLastReceipt();
     if (step.type === 'sync') await this.syncWithFault(step.fault);
+    if (step.type === 'failUntilIssue') await this.failUntilIssue();
     this.oracle.checkVisible(await readDevice(this.device));
   }
 
@@ -151,7 +158,8 @@ export class Simulation {
     }
     if (operation.kind === 'deleteFolder')
       this.oracle.recordSend(`name:${TRANSIENT_FOLDER_LETTER}`, undefined);
-    if ('name' in operation) this.oracle.recordSend(`name:${operation.name[0]}`, operation.name);
+    if ('name' in operation && !this.service.hasImplicitFolders())
+      this.oracle.recordSend(`name:${operation.name[0]}`, operation.name);
   }
 
   private injectFault(fault: Fault) {
@@ -173,6 +181,11 @@ export class Simulation {
         await this.runStep(action).catch((error) => this.oracle.violations.push(String(error)));
       }
     };
+  }
+
+  private async failUntilIssue() {
+    for (let attempt = 0; attempt < ISSUE_ATTEMPT_COUNT; attempt += 1)
+      await this.syncWithFault({ type: 'status', requestIndex: 0, status: 500 });
   }
 
   private async syncUntilCrash(statementIndex: number) {

@@ -1,5 +1,6 @@
 import { listFeeds } from '@/db/feeds';
 import { listFolders } from '@/db/folders';
+import { groupBy } from '@/domain/collections';
 import type { StandInService } from '../backend/standInService';
 import type { TestDevice } from '../library/testDevice';
 
@@ -25,7 +26,9 @@ function toSnapshot<Id>({ articles, feeds, folders }: State<Id>) {
     snapshot[`title:${feedUrl}`] = title;
     snapshot[`folder:${feedUrl}`] = folders.find(({ id }) => folderIds.includes(id))?.name[0] ?? 'root';
   }
-  for (const { name } of folders) snapshot[`name:${name[0]}`] = name;
+  // Where ids derive from names, filing a feed under a name that has just changed creates a second folder.
+  const names = folders.map(({ name }) => name).sort();
+  for (const [letter, group] of groupBy(names, (name) => name[0])) snapshot[`name:${letter}`] = group.join();
   return snapshot;
 }
 
@@ -34,7 +37,7 @@ export function readService({ articles, feeds, folders }: StandInService) {
 }
 
 export async function readDevice(device: TestDevice) {
-  const folders = await listFolders(device.db);
+  const folders = (await listFolders(device.db)).filter((folder) => !folder.isLocalOnly);
   return toSnapshot({
     articles: await device.listArticles({ filter: 'all' }),
     feeds: await listFeeds(device.db),

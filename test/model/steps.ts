@@ -63,10 +63,10 @@ const fault = fc.oneof(
 );
 
 export const stepSequence = fc.array(
-  fc.oneof(
-    { weight: 5, arbitrary: action },
-    { weight: 2, arbitrary: fc.record({ type: fc.constant('sync' as const), fault }) },
-  ),
+  fc.oneof({ weight: 15, arbitrary: action }, fc.record({ type: fc.constant('failUntilIssue' as const) }), {
+    weight: 6,
+    arbitrary: fc.record({ type: fc.constant('sync' as const), fault }),
+  }),
   { maxLength: 40, size: 'max' },
 );
 

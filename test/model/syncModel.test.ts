@@ -7,13 +7,15 @@ import { Simulation } from './simulation';
 import { stepSequence } from './steps';
 
 const SEED = 20270108;
+/** Miniflux has stable folder ids. FreshRSS creates folders implicitly, and derives their ids from their names. */
+const SERVICE_IDS = ['miniflux', 'freshrss'] as const;
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCES ?? 300);
 
 function createProperty(wrapDriver = (driver: SqlDriver) => driver) {
-  return fc.asyncProperty(stepSequence, async (steps) => {
+  return fc.asyncProperty(fc.constantFrom(...SERVICE_IDS), stepSequence, async (serviceId, steps) => {
     const driver = await openMemoryDriver();
     try {
-      const simulation = await Simulation.start(wrapDriver(driver));
+      const simulation = await Simulation.start(wrapDriver(driver), serviceId);
       for (const step of steps) await simulation.runStep(step);
       await simulation.verifyFinalState();
     } finally {
