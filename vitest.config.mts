@@ -16,7 +16,13 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'server', include: ['server/{src,test}/**/*.test.ts'], exclude: ['**/*.live.test.ts'] },
+        test: {
+          name: 'server',
+          include: ['server/{src,test}/**/*.test.ts'],
+          exclude: ['**/*.live.test.ts'],
+          // Each file has its own server and database, so the files can share one import of Nest.
+          isolate: false,
+        },
       },
       { extends: true, test: { name: 'native', include: ['test/native/*.check.ts'], hookTimeout: 600_000 } },
       { extends: true, test: { name: 'live', include: ['server/test/**/*.live.test.ts'] } },

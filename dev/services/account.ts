@@ -20,6 +20,8 @@ export interface Feed {
   feedUrl: string;
   siteUrl: string;
   folderIds: number[];
+  /** Hidden on FreshRSS, or muted on NewsBlur. */
+  isHidden?: boolean;
 }
 
 export interface Article {

@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import type { DataSource } from 'typeorm';
 import { CoreModule } from './core.module.ts';
+import { ExpirySweeper } from './database/expirySweeper.ts';
 import { DeviceGuard } from './devices/device.guard.ts';
 import { DevicesModule } from './devices/devices.module.ts';
 import { ExtractModule } from './extract/extract.module.ts';
@@ -21,6 +22,7 @@ import { SyncModule } from './sync/sync.module.ts';
   imports: [DevicesModule, SessionModule, SyncModule, FeedsModule, ExtractModule, MediaModule, MailModule],
   controllers: [HealthController],
   providers: [
+    ExpirySweeper,
     RateLimiter,
     { provide: APP_FILTER, useClass: ErrorFilter },
     { provide: APP_PIPE, useClass: ValidationPipe },

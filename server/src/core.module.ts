@@ -7,10 +7,11 @@ import { SERVER_OPTIONS, type ServerOptions } from './options.ts';
 import { ContentFetcher } from './outbound/contentFetcher.ts';
 import { OutboundClient } from './outbound/outboundClient.ts';
 import { OutboundGuard } from './outbound/outboundGuard.ts';
+import { ParserPool } from './parsing/parserPool.ts';
 
-const SHARED_PROVIDERS = [CredentialStore, OutboundGuard, OutboundClient, ContentFetcher];
+const SHARED_PROVIDERS = [CredentialStore, OutboundGuard, OutboundClient, ContentFetcher, ParserPool];
 
-/** Makes the options, the repositories, the credential store and outbound access injectable everywhere. */
+/** Makes the options, the repositories and `SHARED_PROVIDERS` injectable everywhere. */
 @Module({})
 export class CoreModule {
   static register(options: ServerOptions, dataSource: DataSource): DynamicModule {

@@ -35,8 +35,8 @@ export interface ServerOptions {
   outboundPolicy?: OutboundPolicy;
   /** An upper bound on the timeout of every outbound request. */
   outboundTimeoutMs?: number;
-  /** The deadline of one text extraction, including its wait for a worker. */
-  extractTimeoutMs?: number;
+  /** The deadline of parsing one document, including its wait for a worker. */
+  parseTimeoutMs?: number;
   /** Replaces the `limit` of the named entries of `RATE_LIMITS`. */
   rateLimits?: Partial<Record<RateLimitName, number>>;
   /** The addresses or CIDR ranges of reverse proxies whose `X-Forwarded-For` is trusted. */

@@ -20,7 +20,7 @@ function createStore(secret = TEST_SECRET) {
 
 async function storeValue(value: object) {
   const deviceId = crypto.randomUUID();
-  await dataSource.manager.insert(Device, { id: deviceId, tokenHash: deviceId });
+  await dataSource.manager.insert(Device, { id: deviceId, tokenHash: deviceId, seenAt: new Date() });
   return {
     deviceId,
     kind: 'service' as const,

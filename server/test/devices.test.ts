@@ -27,6 +27,23 @@ test('an unknown token is refused', async () => {
   expect(reply).toMatchObject({ status: 401, body: { code: 'device_unknown' } });
 });
 
+test('a device that has not connected for 180 days is deleted, with its credentials', async () => {
+  const { server } = await startServerForTest();
+  await server.query("INSERT INTO credentials SELECT gen_random_uuid(), id, 'service', '' FROM devices");
+  await server.query("UPDATE devices SET seen_at = now() - interval '181 days'");
+  await server.registerDevice();
+  await startServerForTest({ databaseUrl: server.databaseUrl });
+  expect(await server.query('SELECT FROM devices')).toHaveLength(2);
+  expect(await server.query('SELECT FROM credentials')).toEqual([]);
+});
+
+test('a request postpones the expiry of its device', async () => {
+  const { server, device } = await startServerForTest();
+  await server.query("UPDATE devices SET seen_at = now() - interval '179 days'");
+  await device.get('/services');
+  expect(await server.query("SELECT FROM devices WHERE seen_at > now() - interval '1 day'")).toHaveLength(1);
+});
+
 test('only three routes answer without a token', async () => {
   const { paths } = (await shared.device.get('/docs-json')).body;
   const publicRoutes = [];

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildPage, FEED_XML, serveResponse } from './support/documents.ts';
-import { shareTestServer } from './support/testServer.ts';
+import { shareTestServer, startServerForTest } from './support/testServer.ts';
 
 const shared = shareTestServer();
 const discoverFeeds = (url: string) => shared.device.get('/discover', { url });
@@ -34,4 +34,15 @@ test("a site's error status is reported", async () => {
 
 test.each(['', 'two words', 'mailto:reader@example.com'])('"%s" is an invalid request', async (url) => {
   expect((await discoverFeeds(url)).body.code).toBe('invalid_request');
+});
+
+test('a feed that is nested too deeply is refused', async () => {
+  const site = await serveResponse(`<rss><channel>${'<group>'.repeat(2000)}`);
+  expect((await discoverFeeds(site.url)).body.code).toBe('response_too_large');
+});
+
+test('a document is parsed in a worker, which ends at the deadline', async () => {
+  const { device } = await startServerForTest({ parseTimeoutMs: 1 });
+  const site = await serveResponse(FEED_XML);
+  expect((await device.get('/discover', { url: site.url })).body.code).toBe('timeout');
 });

@@ -64,7 +64,7 @@ test('a document that is not HTML fails', async () => {
 });
 
 test('a page that takes minutes to parse ends at the deadline, while other requests are answered', async () => {
-  const { device } = await startServerForTest({ extractTimeoutMs: 3000 });
+  const { device } = await startServerForTest({ parseTimeoutMs: 3000 });
   const site = await serveResponse('<div>text'.repeat(200_000));
   const extraction = device.get('/extract', { url: site.url });
   await expect.poll(() => site.requests.length, { timeout: 30_000 }).toBe(1);

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline, Readable } from 'node:stream';
-import tls, { type ConnectionOptions } from 'node:tls';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startSmtpSink, type SmtpSinkOptions } from '../../dev/mail/smtpSink.ts';
 import { createDeviceClient } from '../../dev/server/deviceClient.ts';
 import type { ServerOptions } from '../src/index.ts';
-import { createPrivateCertificate } from './support/certificates.ts';
+import { createPrivateCertificate, createTrustedCertificate } from './support/certificates.ts';
 import { shareTestServer, startServerForTest } from './support/testServer.ts';
 
 const RATE_LIMITS = { rateLimits: { mail: 10_000 } };
@@ -95,12 +94,7 @@ describe('POST /mail/test', () => {
   });
 
   test.each(['tls', 'starttls'])('logs in with %s if the authority is trusted', async (security) => {
-    const { key, cert, authorityCert } = await createPrivateCertificate();
-    const { connect } = tls;
-    const connectTrusting = (options: ConnectionOptions, listener: () => void) =>
-      connect({ ...options, ca: authorityCert }, listener);
-    const spy = vi.spyOn(tls, 'connect').mockImplementation(connectTrusting as typeof connect);
-    onTestFinished(() => spy.mockRestore());
+    const { key, cert } = await createTrustedCertificate();
     const { settings } = await startSink({
       serverOptions: {
         key,

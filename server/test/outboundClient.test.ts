@@ -51,6 +51,26 @@ test('a service request keeps its method, headers and body within its origin', a
   );
 });
 
+test.each([302, 303])('a write that is answered with a %i does not succeed as a GET', async (status) => {
+  const service = await startLoopbackServer((request, response) => {
+    if (request.url === '/api') response.writeHead(status, { location: '/login' }).end();
+    else response.end('{}');
+  });
+  await expect(sendRequest(`${service.url}/api`, LOGIN_REQUEST)).rejects.toMatchObject({
+    code: 'unexpected_response',
+  });
+});
+
+test('large responses are refused once those in flight fill the shared budget', async () => {
+  const body = Buffer.alloc(15 * 1024 * 1024);
+  const site = await startLoopbackServer((_request, response) => response.write(body));
+  const requests = Array.from({ length: 8 }, () => sendRequest(site.url));
+  await expect(Promise.race(requests)).rejects.toMatchObject({ code: 'rate_limited' });
+  await site.close();
+  await Promise.allSettled(requests);
+  expect((await sendRequest((await serveResponse(body)).url)).body).toHaveLength(body.length);
+});
+
 test("a URL's username and password reach only its own origin", async () => {
   const target = await serveResponse('');
   const site = await serveRedirect(target.url);

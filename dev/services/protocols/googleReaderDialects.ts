@@ -1,6 +1,6 @@
 import { getArrivalTime, type Account, type Feed } from '../account.ts';
 import { encodeEntities, Reply, toSeconds, type IdFormat, type Protocol } from '../protocol.ts';
-import { hashNumber } from '../seed.ts';
+import { DAY_MS, hashNumber } from '../seed.ts';
 
 export interface Dialect extends Pick<Protocol, 'ids' | 'defaultFolderName' | 'refuse'> {
   apiPath: string;
@@ -13,6 +13,8 @@ export interface Dialect extends Pick<Protocol, 'ids' | 'defaultFolderName' | 'r
   hasOnlyFolderTags?: boolean;
   /** The continuation is inclusive, and the first row of each later page is discarded unseen. */
   dropsFirstRow?: boolean;
+  /** Marking an older article unread is answered with `OK`, and ignored. */
+  unreadHorizonMs?: number;
   /** Replaces `-` in the stream ids of replies, and is reported by `user-info`. */
   formatUserId?: (userId: number) => string;
 }
@@ -84,6 +86,7 @@ export const INOREADER: Dialect = {
   hasOneFolderPerFeed: false,
   hasTypedTags: true,
   encodeTitle: encodeEntities,
+  unreadHorizonMs: 30 * DAY_MS,
   formatUserId: (userId) => String(1_005_000_000 + userId),
   refuse: (_reason, { form }) =>
     form.has('grant_type') ? new Reply(400, { error: 'invalid_grant' }) : new Reply(401, 'Unauthorized'),

@@ -60,8 +60,11 @@ function selectPage(
   const articles = account.selectArticles({
     feedId: stream.startsWith('feed/') ? (feed?.id ?? 0) : undefined,
     isRead: query.get('xt') === READ_STATE ? false : query.get('it') === READ_STATE || undefined,
-    isStarred: stream === STARRED_STATE || undefined,
-    where: (article) => article.arrivedAtUsec >= oldestUsec && (stream !== READ_STATE || article.isRead),
+    isStarred: [stream, query.get('it')].includes(STARRED_STATE) || undefined,
+    where: (article) =>
+      article.arrivedAtUsec >= oldestUsec &&
+      (stream !== READ_STATE || article.isRead) &&
+      (!article.feed.isHidden || article.feed === feed),
     beforeId: continuation ? dialect.ids.parseArticleId(continuation, account) + droppedRowCount : undefined,
     offset: droppedRowCount,
     limit: count,
@@ -72,6 +75,16 @@ function selectPage(
 
 export function createItemRoutes(dialect: Dialect, api: string): Routes {
   return {
+    [`GET ${api}/unread-count`]: ({ account }) => {
+      const articles = account.selectArticles({ isOldestFirst: true });
+      const newestByFeed = new Map(articles.map(({ feed, arrivedAtUsec }) => [feed, arrivedAtUsec]));
+      return {
+        unreadcounts: account.feeds.map((feed) => ({
+          id: dialect.ids.formatFeedId(feed),
+          newestItemTimestampUsec: String(newestByFeed.get(feed) ?? 0),
+        })),
+      };
+    },
     [`GET ${api}/stream/items/ids`]: (request) => {
       const { articles, continuation } = selectPage(dialect, request, dialect.maxIdsPerPage);
       return {
@@ -93,7 +106,11 @@ export function createItemRoutes(dialect: Dialect, api: string): Routes {
       const value = request.form.has('a');
       const isReadState = request.form.get(value ? 'a' : 'r') === READ_STATE;
       const change = isReadState ? { isRead: value } : { isStarred: value };
-      request.account.updateArticles(findPostedArticles(dialect, request), change);
+      const horizon = Date.now() - (dialect.unreadHorizonMs ?? Infinity);
+      const articles = findPostedArticles(dialect, request).filter(
+        (article) => change.isRead !== false || getArrivalTime(article) >= horizon,
+      );
+      request.account.updateArticles(articles, change);
       return 'OK';
     },
   };

@@ -32,8 +32,8 @@ function createFailure(message: string): Reply {
   return new Reply(200, { ...SUCCESS, code: -1, message });
 }
 
-function formatFeed({ id, title, feedUrl, siteUrl }: Feed): object {
-  return { id, feed_title: title, feed_address: feedUrl, feed_link: siteUrl, active: true };
+function formatFeed({ id, title, feedUrl, siteUrl, isHidden }: Feed): object {
+  return { id, feed_title: title, feed_address: feedUrl, feed_link: siteUrl, active: !isHidden };
 }
 
 function formatFolder(account: Account, folderId: number | null): unknown[] {
@@ -85,6 +85,7 @@ function listHashesByFeed(request: UserRequest): object {
   const direction = query.get('order') === 'oldest' ? 1 : -1;
   const articles = account
     .selectArticles({ isRead: query.get('read_filter') === 'all' ? undefined : false })
+    .filter(({ feed }) => !feed.isHidden)
     .sort((first, second) => direction * (first.publishedAt - second.publishedAt || first.id - second.id));
   for (const article of articles) articlesByFeed.get(article.feed.id)?.push(article);
   return Object.fromEntries(

@@ -1,5 +1,5 @@
 import { getKnownSiteFeedUrls } from './discover/knownSites.ts';
-import { readPageLinks, type FeedCandidate } from './discover/pageLinks.ts';
+import { readPageLinks, type FeedCandidate, type PageLinks } from './discover/pageLinks.ts';
 import { FeedError } from './errors.ts';
 import { looksLikeFeed, parseFeed } from './feed.ts';
 import { assertDocumentSize } from './limits.ts';
@@ -22,21 +22,39 @@ export interface DiscoveredFeed {
   siteUrl: string | null;
 }
 
+export interface DocumentSummary extends PageLinks {
+  /** `null` if the document is not a feed. */
+  feed: Omit<DiscoveredFeed, 'feedUrl'> | null;
+}
+
+/** `inspectDocument`, or a function that runs it on another thread. */
+type InspectDocument = (document: FetchedDocument) => DocumentSummary | Promise<DocumentSummary>;
+
+const MAX_SCANNED_PAGE_BYTES = 3 * 1024 * 1024;
 const MAX_CANDIDATES_PER_STEP = 8;
 const MAX_ANCHOR_CANDIDATES = 3;
 const MAX_CANDIDATE_FETCHES = 24;
 const SECTION_PATHS = ['feed', 'feed.xml', 'index.xml'];
 const ROOT_PATHS = ['/feed', '/rss', '/feed.xml', '/rss.xml', '/atom.xml', '/index.xml', '/feed.json'];
 
-function describeFeed(document: FetchedDocument, label?: string): DiscoveredFeed | null {
-  if (!looksLikeFeed(document.bytes, document.contentType)) return null;
+/** Throws a `FeedError`: `too_large` or `too_deep`. */
+export function inspectDocument(document: FetchedDocument): DocumentSummary {
+  const { url, bytes, contentType } = document;
+  assertDocumentSize(bytes);
   try {
-    const { title, siteUrl } = parseFeed(document.bytes, document);
-    return { feedUrl: document.url, title: title || label || new URL(document.url).hostname, siteUrl };
+    if (looksLikeFeed(bytes, contentType)) {
+      const { title, siteUrl } = parseFeed(bytes, document);
+      return { feed: { title, siteUrl }, declared: [], anchors: [] };
+    }
   } catch (error) {
-    if (error instanceof FeedError && error.code === 'not_a_feed') return null;
-    throw error;
+    if (!(error instanceof FeedError) || error.code !== 'not_a_feed') throw error;
   }
+  const html = decodeText(bytes.subarray(0, MAX_SCANNED_PAGE_BYTES), contentType);
+  return { feed: null, ...readPageLinks(html, url) };
+}
+
+function describeFeed(feedUrl: string, { feed }: DocumentSummary, label?: string): DiscoveredFeed | null {
+  return feed && { feedUrl, title: feed.title || label || new URL(feedUrl).hostname, siteUrl: feed.siteUrl };
 }
 
 /** Runs `steps` in order and returns the first non-empty result. */
@@ -51,18 +69,18 @@ async function findFirst(steps: (() => Promise<DiscoveredFeed[]>)[]): Promise<Di
 class FeedSearch {
   private readonly requestedUrls = new Set<string>();
   private readonly fetchDocument: FetchDocument;
+  private readonly inspect: InspectDocument;
 
-  constructor(fetchDocument: FetchDocument) {
+  constructor(fetchDocument: FetchDocument, inspect: InspectDocument) {
     this.fetchDocument = fetchDocument;
+    this.inspect = inspect;
   }
 
   searchKnownSites(pageUrl: string): Promise<DiscoveredFeed[]> {
     return this.verifyCandidates(getKnownSiteFeedUrls(pageUrl).map((url) => ({ url })));
   }
 
-  searchPage(page: FetchedDocument): Promise<DiscoveredFeed[]> {
-    assertDocumentSize(page.bytes);
-    const { declared, anchors } = readPageLinks(decodeText(page.bytes, page.contentType), page.url);
+  searchLinks({ declared, anchors }: PageLinks): Promise<DiscoveredFeed[]> {
     return findFirst([
       () => this.verifyCandidates(declared),
       () => this.verifyCandidates(anchors.slice(0, MAX_ANCHOR_CANDIDATES)),
@@ -76,7 +94,7 @@ class FeedSearch {
     return findFirst(
       homePaths.map((path) => async () => {
         const home = origin + path === pageUrl ? null : await this.fetchCandidate(origin + path);
-        return home ? this.searchPage(home) : [];
+        return home ? this.searchLinks(await this.inspect(home)) : [];
       }),
     );
   }
@@ -100,7 +118,8 @@ class FeedSearch {
     const results = await Promise.allSettled(
       candidates.slice(0, MAX_CANDIDATES_PER_STEP).map(async ({ url, label }) => {
         const document = await this.fetchCandidate(url);
-        return document && describeFeed(document, label);
+        if (!document || !looksLikeFeed(document.bytes, document.contentType)) return null;
+        return describeFeed(document.url, await this.inspect(document), label);
       }),
     );
     const feeds = results.flatMap((result) =>
@@ -127,9 +146,13 @@ async function fetchTypedAddress(
  * Finds the feeds of a typed address; each result was fetched and parsed. Throws a `FeedError`
  * (`invalid_url`, `no_feed_found`, `too_large`, `too_deep`), or the error of the first `fetchDocument` call.
  */
-export async function discoverFeeds(typed: string, fetchDocument: FetchDocument): Promise<DiscoveredFeed[]> {
+export async function discoverFeeds(
+  typed: string,
+  fetchDocument: FetchDocument,
+  inspect: InspectDocument = inspectDocument,
+): Promise<DiscoveredFeed[]> {
   const url = normalizeInputUrl(typed);
-  const search = new FeedSearch(fetchDocument);
+  const search = new FeedSearch(fetchDocument, inspect);
   let page: FetchedDocument;
   try {
     page = await fetchTypedAddress(typed, url, fetchDocument);
@@ -139,11 +162,12 @@ export async function discoverFeeds(typed: string, fetchDocument: FetchDocument)
     return knownFeeds;
   }
 
-  const feed = describeFeed(page);
+  const summary = await inspect(page);
+  const feed = describeFeed(page.url, summary);
   if (feed) return [feed];
   const feeds = await findFirst([
     () => search.searchKnownSites(url),
-    () => search.searchPage(page),
+    () => search.searchLinks(summary),
     () => search.searchHomePages(page.url),
     () => search.searchPaths(SECTION_PATHS, page.url),
     () => search.searchPaths(ROOT_PATHS, page.url),

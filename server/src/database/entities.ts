@@ -1,4 +1,4 @@
-import { Column, CreateDateColumn, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 @Entity('devices')
 export class Device {
@@ -8,8 +8,9 @@ export class Device {
   @Column('text', { name: 'token_hash', unique: true })
   tokenHash!: string;
 
-  @CreateDateColumn({ name: 'created_at', type: 'timestamptz' })
-  createdAt!: Date;
+  /** The time of the device's last request, to within a day. */
+  @Column('timestamptz', { name: 'seen_at' })
+  seenAt!: Date;
 }
 
 export type CredentialKind = 'service' | 'smtp';
@@ -20,6 +21,7 @@ export class Credential {
   tokenRef!: string;
 
   @Column('uuid', { name: 'device_id' })
+  @Index('credentials_device_id')
   @ForeignKey(() => Device, { name: 'credentials_device_id_fkey', onDelete: 'CASCADE' })
   deviceId!: string;
 

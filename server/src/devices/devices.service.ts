@@ -6,6 +6,8 @@ import type { Repository } from 'typeorm';
 import { Device } from '../database/entities.ts';
 
 const TOKEN_BYTES = 32;
+/** `seen_at` is rewritten at most this often, so that most requests write nothing. */
+const TOUCH_INTERVAL_MS = 86_400_000;
 
 @Injectable()
 export class DevicesService {
@@ -14,7 +16,7 @@ export class DevicesService {
     max: 10_000,
     ttl: 10_000,
     ignoreFetchAbort: true,
-    fetchMethod: async (tokenHash) => (await this.devices.findOneBy({ tokenHash }))?.id,
+    fetchMethod: (tokenHash) => this.touchDevice(tokenHash),
   });
 
   constructor(@InjectRepository(Device) private readonly devices: Repository<Device>) {}
@@ -22,11 +24,18 @@ export class DevicesService {
   /** Returns the new device's bearer token, of which only the hash is stored. */
   async registerDevice(): Promise<string> {
     const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    await this.devices.insert({ id: randomUUID(), tokenHash: hash('sha256', token) });
+    await this.devices.insert({ id: randomUUID(), tokenHash: hash('sha256', token), seenAt: new Date() });
     return token;
   }
 
   findDeviceId(token: string): Promise<string | undefined> {
     return this.idsByTokenHash.fetch(hash('sha256', token));
+  }
+
+  private async touchDevice(tokenHash: string): Promise<string | undefined> {
+    const device = await this.devices.findOneBy({ tokenHash });
+    if (device && Date.now() - device.seenAt.getTime() > TOUCH_INTERVAL_MS)
+      await this.devices.update(device.id, { seenAt: new Date() });
+    return device?.id;
   }
 }

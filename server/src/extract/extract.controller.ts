@@ -4,8 +4,8 @@ import { extractQuerySchema, extractResponseSchema } from '@riffle/contract/sche
 import { ApiError } from '../http/apiError.ts';
 import { Endpoint } from '../http/openApi.ts';
 import { ContentFetcher } from '../outbound/contentFetcher.ts';
+import { ParserPool } from '../parsing/parserPool.ts';
 import { RateLimit } from '../rateLimit/rateLimits.ts';
-import { ExtractorPool } from './extractorPool.ts';
 
 const FETCH_TIMEOUT_MS = 9000;
 const MAX_PAGE_BYTES = 5 * 1024 * 1024;
@@ -14,7 +14,7 @@ const MAX_PAGE_BYTES = 5 * 1024 * 1024;
 export class ExtractController {
   constructor(
     private readonly fetcher: ContentFetcher,
-    private readonly extractor: ExtractorPool,
+    private readonly parser: ParserPool,
   ) {}
 
   @Get()
@@ -33,7 +33,7 @@ export class ExtractController {
     });
     if (page.contentType && !/html/i.test(page.contentType))
       throw new ApiError('extraction_failed', 'The response is not an HTML page.');
-    const article = await this.extractor.extractArticle(page);
+    const article = await this.parser.extractArticle(page);
     if (!article) throw new ApiError('extraction_failed', 'The page has no readable text.');
     return article;
   }

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { ExtractController } from './extract.controller.ts';
-import { ExtractorPool } from './extractorPool.ts';
 
-@Module({ controllers: [ExtractController], providers: [ExtractorPool] })
+@Module({ controllers: [ExtractController] })
 export class ExtractModule {}

@@ -3,35 +3,29 @@ import type { DiscoverResponse } from '@riffle/contract';
 import { discoverQuerySchema, discoverResponseSchema } from '@riffle/contract/schemas';
 import { discoverFeeds, type FetchedDocument } from '@riffle/feeds/discovery';
 import { FeedError } from '@riffle/feeds/errors';
-import { looksLikeFeed } from '@riffle/feeds/feed';
 import { MAX_FEED_BYTES } from '@riffle/feeds/limits';
 import { ApiError } from '../http/apiError.ts';
 import { Endpoint } from '../http/openApi.ts';
 import { ContentFetcher } from '../outbound/contentFetcher.ts';
+import { ParserPool } from '../parsing/parserPool.ts';
 import { RateLimit } from '../rateLimit/rateLimits.ts';
 
 const FETCH_TIMEOUT_MS = 10_000;
 const SEARCH_TIMEOUT_MS = 25_000;
-const MAX_SCANNED_PAGE_BYTES = 3 * 1024 * 1024;
 const ACCEPT = 'application/atom+xml, application/rss+xml, application/feed+json, text/html;q=0.9, */*;q=0.8';
-
-/** Scanning a page for links blocks the event loop in proportion to its size. */
-function truncatePage(document: FetchedDocument): FetchedDocument {
-  if (looksLikeFeed(document.bytes, document.contentType)) return document;
-  return { ...document, bytes: document.bytes.subarray(0, MAX_SCANNED_PAGE_BYTES) };
-}
 
 /** Replaces the message of a `FeedError`, which can quote the URL. */
 function toApiError({ code }: Pick<FeedError, 'code'>): ApiError {
   if (code === 'invalid_url') return new ApiError('invalid_request', 'url: must be an http or https address');
-  if (code === 'too_large' || code === 'too_deep')
-    return new ApiError('response_too_large', 'The document is too large or nested too deeply.');
   return new ApiError('no_feed_found', 'The page is not a feed and links to none.');
 }
 
 @Controller('discover')
 export class DiscoverController {
-  constructor(private readonly fetcher: ContentFetcher) {}
+  constructor(
+    private readonly fetcher: ContentFetcher,
+    private readonly parser: ParserPool,
+  ) {}
 
   @Get()
   @RateLimit('page')
@@ -41,16 +35,16 @@ export class DiscoverController {
     @Ip() callerAddress: string,
   ): Promise<DiscoverResponse> {
     const deadline = Date.now() + SEARCH_TIMEOUT_MS;
-    const feeds = await discoverFeeds(query.url, (url) =>
-      this.fetcher
-        .fetchDocument({
-          url,
-          callerAddress,
-          headers: { accept: ACCEPT },
-          timeoutMs: Math.min(FETCH_TIMEOUT_MS, deadline - Date.now()),
-          maxBytes: MAX_FEED_BYTES,
-        })
-        .then(truncatePage),
+    const fetchDocument = (url: string): Promise<FetchedDocument> =>
+      this.fetcher.fetchDocument({
+        url,
+        callerAddress,
+        headers: { accept: ACCEPT },
+        timeoutMs: Math.min(FETCH_TIMEOUT_MS, deadline - Date.now()),
+        maxBytes: MAX_FEED_BYTES,
+      });
+    const feeds = await discoverFeeds(query.url, fetchDocument, (document) =>
+      this.parser.inspectDocument(document),
     ).catch((error: unknown) => {
       throw error instanceof FeedError ? toApiError(error) : error;
     });

@@ -42,7 +42,12 @@ export function followRedirect(hop: Hop, status: number, location: string, purpo
       `The server redirects to ${target}, and credentials never follow such a redirect. Sign in with that address.`,
     );
   }
-  return REDIRECT_TO_GET_STATUSES.includes(status)
-    ? { ...hop, url, method: 'GET', body: undefined }
-    : { ...hop, url };
+  // The GET that these statuses ask for could succeed although the change was never applied.
+  if (hop.method !== 'GET' && REDIRECT_TO_GET_STATUSES.includes(status)) {
+    throw new ApiError(
+      'unexpected_response',
+      `The server answered a ${hop.method} with a ${status} redirect.`,
+    );
+  }
+  return { ...hop, url };
 }

@@ -7,7 +7,6 @@ import { ApiError } from '../http/apiError.ts';
 import { SERVER_OPTIONS, type ServerOptions } from '../options.ts';
 
 const LEASES_PER_WINDOW = 100;
-const PRUNE_INTERVAL_MS = 10 * 60 * 1000;
 
 const RESERVE_SQL = `
   INSERT INTO rate_counters AS counter (key, reserved_count, expires_at)
@@ -37,7 +36,6 @@ export class RateLimiter {
     memoMethod: () => ({ remainingCount: 0, isLast: false, expiresAt: 0 }),
   });
   private readonly hmacKey: Buffer;
-  private nextPruneAt = 0;
 
   constructor(
     private readonly dataSource: DataSource,
@@ -65,7 +63,6 @@ export class RateLimiter {
   }
 
   private async renewLease(lease: Lease, key: string, limit: number, windowSeconds: number): Promise<void> {
-    await this.pruneExpiredCounters();
     const leaseSize = Math.ceil(limit / LEASES_PER_WINDOW);
     // The keyed hash keeps client addresses out of the database.
     const storedKey = createHmac('sha256', this.hmacKey).update(key).digest('base64url');
@@ -76,11 +73,5 @@ export class RateLimiter {
     lease.remainingCount = Math.max(leaseSize - excessCount, 0);
     lease.isLast = reservedCount >= limit;
     lease.expiresAt = Date.now() + secondsLeft * 1000;
-  }
-
-  private async pruneExpiredCounters(): Promise<void> {
-    if (Date.now() < this.nextPruneAt) return;
-    this.nextPruneAt = Date.now() + PRUNE_INTERVAL_MS;
-    await this.dataSource.query('DELETE FROM rate_counters WHERE expires_at < now()');
   }
 }

@@ -38,6 +38,27 @@ export class ServiceGateway {
     @Inject(SERVER_OPTIONS) private readonly options: ServerOptions,
   ) {}
 
+  /** Like `locateService`, but selects https if an anonymous request to an http server is redirected there. */
+  async resolveLocation(
+    caller: Caller,
+    service: ServiceId,
+    typedUrl: string | undefined,
+  ): Promise<ServiceLocation> {
+    const location = locateService(service, typedUrl);
+    if (!location.serverUrl?.startsWith('http:')) return location;
+    const url = new URL(`${location.serverUrl}/`);
+    const { headers } = await this.outbound.sendRequest({
+      url,
+      purpose: 'service',
+      callerAddress: caller.address,
+      followRedirects: false,
+    });
+    const target = URL.parse(headers.location ?? '');
+    return target?.protocol === 'https:' && target.hostname === url.hostname
+      ? { service, serverUrl: location.serverUrl.replace(url.origin, target.origin) }
+      : location;
+  }
+
   async resolveFeedUrl(caller: Caller, url: string): Promise<string> {
     try {
       return (await this.outbound.sendRequest({ url, purpose: 'content', callerAddress: caller.address }))

@@ -16,7 +16,7 @@ import { CurrentCaller, type Caller } from '../devices/caller.ts';
 import { Endpoint } from '../http/openApi.ts';
 import { RateLimit } from '../rateLimit/rateLimits.ts';
 import { OAuthService } from './oauth.service.ts';
-import { locateService, ServiceGateway } from './serviceGateway.ts';
+import { ServiceGateway } from './serviceGateway.ts';
 import * as schemas from './session.schemas.ts';
 import { SessionService } from './session.service.ts';
 
@@ -57,12 +57,12 @@ export class SessionController {
   @Post('session/oauth/start')
   @RateLimit('signIn')
   @Endpoint("Return the parameters of a service's consent page", schemas.oauthStartResponseSchema)
-  startAuthorization(
+  async startAuthorization(
     @CurrentCaller() caller: Caller,
     @Body({ schema: schemas.oauthStartRequestSchema }) request: OAuthStartRequest,
   ): Promise<OAuthStartResponse> {
-    const http = this.gateway.createHttp(caller, locateService(request.service, request.serverUrl));
-    return this.oauth.startAuthorization(http, request);
+    const location = await this.gateway.resolveLocation(caller, request.service, request.serverUrl);
+    return this.oauth.startAuthorization(this.gateway.createHttp(caller, location), request);
   }
 
   @Post('session/oauth/exchange')

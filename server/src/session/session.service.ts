@@ -18,7 +18,7 @@ import {
 } from '../sync/serviceErrors.ts';
 import type { ServiceHttp } from '../sync/serviceHttp.ts';
 import { OAuthService } from './oauth.service.ts';
-import { locateService, ServiceGateway, type ServiceLocation } from './serviceGateway.ts';
+import { ServiceGateway, type ServiceLocation } from './serviceGateway.ts';
 import { SharedBackOff } from './sharedBackOff.ts';
 
 interface StoredSession extends ServiceLocation {
@@ -39,18 +39,19 @@ export class SessionService {
     private readonly backOff: SharedBackOff,
   ) {}
 
-  signInWithCredentials(caller: Caller, request: SessionTestRequest): Promise<SessionResponse> {
+  async signInWithCredentials(caller: Caller, request: SessionTestRequest): Promise<SessionResponse> {
     const { service, serverUrl, apiToken, ...login } = request;
     const { logIn, hasExpiringLogin } = ADAPTERS[service];
-    return this.createSession(caller, locateService(service, serverUrl), async (http) => {
+    const location = await this.gateway.resolveLocation(caller, service, serverUrl);
+    return this.createSession(caller, location, async (http) => {
       if (!logIn) return { ...login, token: apiToken };
       const token = await logIn(http, login);
       return hasExpiringLogin ? { ...login, token } : { username: login.username, token };
     });
   }
 
-  signInWithCode(caller: Caller, request: OAuthExchangeRequest): Promise<SessionResponse> {
-    const location = locateService(request.service, request.serverUrl);
+  async signInWithCode(caller: Caller, request: OAuthExchangeRequest): Promise<SessionResponse> {
+    const location = await this.gateway.resolveLocation(caller, request.service, request.serverUrl);
     return this.createSession(caller, location, (http) => this.oauth.exchangeCode(http, request));
   }
 
@@ -104,8 +105,8 @@ export class SessionService {
     const { service, secret } = expired;
     const { refreshToken } = secret;
     const http = this.gateway.createHttp(caller, expired);
-    if (refreshToken) {
-      // A refresh token may work only once, so it is spent under the row lock.
+    if (refreshToken && expired.serverUrl === null) {
+      // A refresh token may work only once, so it is spent under the row lock. Only hosted services issue one.
       return this.credentials.updateCredential<StoredSession>(key, async (current) =>
         current.secret.token === secret.token
           ? { ...current, secret: await this.oauth.refreshTokens(http, service, refreshToken) }

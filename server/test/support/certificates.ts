@@ -1,4 +1,6 @@
+import tls, { type ConnectionOptions } from 'node:tls';
 import { generate } from 'selfsigned';
+import { onTestFinished, vi } from 'vitest';
 
 /** Returns a key and a certificate for 127.0.0.1, issued by a new private authority. */
 export async function createPrivateCertificate() {
@@ -13,4 +15,15 @@ export async function createPrivateCertificate() {
     ca: { key: authority.private, cert: authority.cert },
   });
   return { key: leaf.private, cert: leaf.cert, authorityCert: authority.cert };
+}
+
+/** Returns a key and a certificate whose authority this process trusts until the current test finishes. */
+export async function createTrustedCertificate() {
+  const { key, cert, authorityCert } = await createPrivateCertificate();
+  const { connect } = tls;
+  const connectTrusting = (options: ConnectionOptions, listener: () => void) =>
+    connect({ ...options, ca: authorityCert }, listener);
+  const spy = vi.spyOn(tls, 'connect').mockImplementation(connectTrusting as typeof connect);
+  onTestFinished(() => spy.mockRestore());
+  return { key, cert };
 }

@@ -18,7 +18,7 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
     port: 0,
     outboundPolicy: () => ({ service: LOOPBACK, content: LOOPBACK }),
     rateLimits: { signIn: 100_000 },
-    extractTimeoutMs: 50_000,
+    parseTimeoutMs: 50_000,
     // Nest warns about every second data source in one process.
     logLevels: ['error'],
     ...options,

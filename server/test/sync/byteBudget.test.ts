@@ -1,15 +1,20 @@
-import { SERVICE_IDS, SERVICES } from '@riffle/contract';
+import { SERVICE_IDS, type ServiceId } from '@riffle/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createDeviceClient } from '../../../dev/server/deviceClient.ts';
 import { startCountingProxy } from './support/countingProxy.ts';
 import { setUpStandIns } from './support/standIns.ts';
 
 const FEED_COUNT = 250;
+/**
+ * The cost grows with the digest, which is the same for every service, and with the length of the ids in the
+ * differing buckets. The Old Reader has the longest such ids. Feedly's are longer still, so its change feed
+ * must keep the buckets from differing.
+ */
+const FULL_SIZE_SERVICE_IDS: ServiceId[] = ['theoldreader', 'feedly'];
 const context = setUpStandIns();
 
 describe.each(SERVICE_IDS)('%s', (service) => {
-  // A read-later sync costs the same at any size, apart from a longer digest.
-  const unreadCount = SERVICES[service].kind === 'feedSync' ? 50_000 : 500;
+  const unreadCount = FULL_SIZE_SERVICE_IDS.includes(service) ? 50_000 : FEED_COUNT;
   let account: Awaited<ReturnType<typeof context.createSyncedAccount>>;
 
   beforeAll(async () => {

@@ -2,10 +2,12 @@ import { SERVICE_IDS, SERVICES } from '@riffle/contract';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { signInUser } from '../../../dev/services/index.ts';
 import { locateService } from '../../src/session/serviceGateway.ts';
-import { createPrivateCertificate } from '../support/certificates.ts';
+import { createPrivateCertificate, createTrustedCertificate } from '../support/certificates.ts';
+import { serveRedirect } from '../support/documents.ts';
 import { startLoopbackServer } from '../support/loopbackServer.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { SELF_HOSTED_SERVICE_IDS, setUpStandIns } from './support/standIns.ts';
+import { SyncClient } from './support/syncClient.ts';
 
 const context = setUpStandIns();
 const FORM_SERVICE_IDS = SERVICE_IDS.filter((id) => SERVICES[id].credentialFields.length > 0);
@@ -116,6 +118,48 @@ describe('POST /session/test', () => {
   });
 });
 
+describe('a server typed as http that redirects to https', () => {
+  async function startRedirectedServer(body: object, status?: number) {
+    const secure = await startLoopbackServer(
+      (_request, response) => response.end(JSON.stringify(body)),
+      await createTrustedCertificate(),
+    );
+    return { secure, plain: await serveRedirect(`${secure.url}/rss/`, status) };
+  }
+
+  async function signInThroughRedirect(status?: number) {
+    const servers = await startRedirectedServer({ id: 1, username: 'reader' }, status);
+    const request = { service: 'miniflux', serverUrl: `${servers.plain.url}/rss`, apiToken: 'secret' };
+    return { ...servers, reply: await postAsNewDevice('/session/test', request) };
+  }
+
+  it.each([301, 302, 308])('signs in on the https address after a %i', async (status) => {
+    const { secure, reply } = await signInThroughRedirect(status);
+    expect(reply.body).toMatchObject({ serverUrl: `${secure.url}/rss`, username: 'reader' });
+  });
+
+  it('gets no credentials over http', async () => {
+    const { plain } = await signInThroughRedirect();
+    expect(plain.requests.map(({ headers }) => headers['x-auth-token'])).toEqual([undefined]);
+  });
+
+  it('starts OAuth on the https address', async () => {
+    const { secure, plain } = await startRedirectedServer({ client_id: 'client' });
+    const request = { service: 'readeck', serverUrl: `${plain.url}/rss`, redirectUri: 'riffle://oauth' };
+    expect((await postAsNewDevice('/session/oauth/start', request)).body).toMatchObject({
+      authorizationEndpoint: `${secure.url}/rss/authorize`,
+    });
+  });
+
+  it('is not followed to another host', async () => {
+    const { secure } = await startRedirectedServer({});
+    const plain = await serveRedirect(`https://localhost:${secure.port}/`);
+    const request = { service: 'miniflux', serverUrl: plain.url, apiToken: 'secret' };
+    expect((await postAsNewDevice('/session/test', request)).body.code).toBe('unexpected_response');
+    expect(secure.requests).toEqual([]);
+  });
+});
+
 describe('OAuth', () => {
   it('is listed as available where the operator has set a client', async () => {
     const { body } = await (await context.server.registerDevice()).get('/services');
@@ -179,6 +223,19 @@ describe('token renewal', () => {
     user.expireSessions();
     await Promise.all([client.pullPage(), client.pullPage(), client.compare()]);
     expect(user.requests.filter(({ body }) => LOGIN_PATTERN.test(body))).toHaveLength(1);
+  });
+
+  it("never spends a self-hosted server's refresh token, which would hold a database connection", async () => {
+    const site = await startLoopbackServer((request, response) => {
+      const tokens = { access_token: 'access', refresh_token: 'refresh', user: { username: 'reader' } };
+      if (request.url!.includes('is_archived')) response.writeHead(401).end();
+      else response.end(JSON.stringify(request.url!.includes('bookmarks') ? [] : tokens));
+    });
+    const device = await context.server.registerDevice();
+    const request = { service: 'readeck', serverUrl: site.url, redirectUri: 'riffle://oauth', code: 'code' };
+    const { tokenRef } = (await device.post('/session/oauth/exchange', request)).body;
+    await expect(new SyncClient(device, tokenRef).pullPage()).rejects.toMatchObject({ code: 'auth_failed' });
+    expect(site.requests.filter(({ url }) => url === '/api/oauth/token')).toHaveLength(1);
   });
 
   it.each(SERVICE_IDS)('reports revoked %s credentials as auth_failed', async (service) => {

@@ -8,7 +8,7 @@ export interface FeedCandidate {
   label?: string;
 }
 
-interface PageLinks {
+export interface PageLinks {
   /** Feeds that the page declares with `<link>` tags. */
   declared: FeedCandidate[];
   /** Anchors whose address suggests a feed of this site. */

@@ -6,7 +6,7 @@ export class CreateSchema1799366400000 implements MigrationInterface {
       CREATE TABLE devices (
         id uuid PRIMARY KEY,
         token_hash text NOT NULL UNIQUE,
-        created_at timestamptz NOT NULL DEFAULT now()
+        seen_at timestamptz NOT NULL
       );
       CREATE TABLE credentials (
         token_ref uuid PRIMARY KEY,
@@ -14,6 +14,7 @@ export class CreateSchema1799366400000 implements MigrationInterface {
         kind text NOT NULL,
         ciphertext bytea NOT NULL
       );
+      CREATE INDEX credentials_device_id ON credentials (device_id);
       -- Unlogged: a write needs no disk flush, and a crash only resets the current windows.
       CREATE UNLOGGED TABLE rate_counters (
         key text PRIMARY KEY,

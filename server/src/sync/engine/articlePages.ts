@@ -9,7 +9,13 @@ const PAGE_SIZE = 1000;
 const FIRST_PAGE_SIZE = 100;
 /** The first page of an incremental sync is usually empty or holds only known articles. */
 const SMALL_PAGE_SIZE = 20;
+/** A page that is too large or too slow is requested again at this fraction of its size. */
+const RETRY_SIZE_DIVISOR = 5;
+/** Once the pages in flight ask for this many articles, further pages get `FIRST_PAGE_SIZE`. */
+const MAX_ARTICLES_IN_FLIGHT = 2000;
 const NEXT_PHASE = { unread: 'starred', starred: 'read', read: 'new', new: 'new' } as const;
+
+let inFlightArticleCount = 0;
 
 export interface Step {
   articles: ServiceArticle[];
@@ -21,7 +27,13 @@ export function isIdle(cursor: Cursor): boolean {
   return cursor.phase === 'new' && cursor.token === null;
 }
 
-async function fetchPage(
+function needsSmallerPage(error: unknown, size: number): boolean {
+  if (hasErrorCode(error, 'response_too_large')) return size > SMALL_PAGE_SIZE;
+  // Each timeout takes long, so only one is retried.
+  return hasErrorCode(error, 'timeout') && size > PAGE_SIZE / RETRY_SIZE_DIVISOR;
+}
+
+async function requestPage(
   client: ServiceClient,
   query: ArticleQuery,
   page: PageRequest,
@@ -30,8 +42,8 @@ async function fetchPage(
     const { articles, nextToken } = await client.listArticles(query, page);
     return { articles, nextToken: nextToken === page.token ? null : nextToken };
   } catch (error) {
-    if (hasErrorCode(error, 'response_too_large') && page.size > SMALL_PAGE_SIZE) {
-      return fetchPage(client, query, { ...page, size: Math.ceil(page.size / 5) });
+    if (needsSmallerPage(error, page.size)) {
+      return requestPage(client, query, { ...page, size: Math.ceil(page.size / RETRY_SIZE_DIVISOR) });
     }
     // A cursor outlives the service's own page token, and the list then starts again.
     if (page.token !== null && hasUpstreamStatus(error, 400, 410)) {
@@ -39,6 +51,21 @@ async function fetchPage(
       if (restarted.nextToken !== page.token) return restarted;
     }
     throw error;
+  }
+}
+
+/** A busy instance bounds its memory with smaller pages. In a queue, a slow server would delay the others. */
+async function fetchPage(
+  client: ServiceClient,
+  query: ArticleQuery,
+  page: PageRequest,
+): Promise<ArticlePage> {
+  const size = Math.min(page.size, Math.max(MAX_ARTICLES_IN_FLIGHT - inFlightArticleCount, FIRST_PAGE_SIZE));
+  inFlightArticleCount += size;
+  try {
+    return await requestPage(client, query, { ...page, size });
+  } finally {
+    inFlightArticleCount -= size;
   }
 }
 

@@ -9,6 +9,7 @@ import type {
   ServiceClient,
   StateChange,
 } from '../../adapter.ts';
+import { createFormatError } from '../../serviceErrors.ts';
 import { readErrorDetail, type Params, type RateLimit, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders } from '../shared/authentication.ts';
 import { lenient, optionalText, streamOrigin, text } from '../shared/fields.ts';
@@ -95,7 +96,9 @@ async function listRecentReads(http: ServiceHttp, since: number): Promise<StateC
 
 async function applyMark(http: ServiceHttp, { field, value }: Mark, ids: string[]): Promise<MarkRejection[]> {
   const action = MARKER_ACTIONS[field][`${value}`];
-  await http.write('POST', '/v3/markers', { json: { type: 'entries', action, entryIds: ids } });
+  const response = await http.sendChange('/v3/markers', { json: { type: 'entries', action, entryIds: ids } });
+  // The body has no documented format, so only a web page counts as a failure.
+  if (/^\s*</.test(response.body.toString())) throw createFormatError(http.serviceName);
   if (action !== 'keepUnread') return [];
   const horizon = Date.now() - UNREAD_HORIZON_DAYS * 86_400_000;
   return (await getArticles(http, ids))

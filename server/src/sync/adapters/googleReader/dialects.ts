@@ -23,6 +23,10 @@ export interface Dialect extends Pick<
   hasReadStream?: boolean;
   /** The continuation is an item id, and the server discards the first row of the page that it starts. */
   dropsFirstRow?: boolean;
+  /** The items of a feed that the user has hidden are listed only in that feed's own stream. */
+  hasHiddenFeeds?: boolean;
+  /** Marking an old item unread is acknowledged, but has no effect. */
+  ignoresOldUnreadMarks?: boolean;
   /** `user-info` reports the same id for every user. */
   hasConstantUserId?: boolean;
   /** Titles have full-width look-alikes in place of `&`, `<` and `>`. */
@@ -43,6 +47,7 @@ export const FRESHRSS: Dialect = {
   hasOneFolderPerFeed: true,
   isSortedByArrival: true,
   dropsFirstRow: true,
+  hasHiddenFeeds: true,
   hasFullWidthEscapes: true,
   // The exact body tells FreshRSS's own answer from that of a proxy in front of it.
   classifyFailure: ({ status, body }) =>
@@ -62,6 +67,7 @@ export const INOREADER: Dialect = {
   maxItemsPerPage: 100,
   maxIdsPerMark: 200,
   hasSmallQuota: true,
+  ignoresOldUnreadMarks: true,
   isSortedByArrival: true,
   classifyFailure: ({ status }) =>
     status === 429 ? { isShared: true, resetHeader: 'x-reader-limits-reset-after' } : undefined,

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import type {
   ArticlePage,
   ArticleQuery,
-  IdList,
-  IdSetName,
   Mark,
+  MarkRejection,
   PageRequest,
   ServiceArticle,
 } from '../../adapter.ts';
@@ -18,22 +17,16 @@ import {
   streamOrigin,
   text,
 } from '../shared/fields.ts';
-import {
-  collectIds,
-  collectOverlappingIds,
-  OVERLAP_ROW_COUNT,
-  reachesSyncedArticles,
-  type IdPage,
-} from '../shared/paging.ts';
+import { reachesSyncedArticles } from '../shared/paging.ts';
 import { normalizeStreamId, type ReaderApi } from './api.ts';
 
 const LONG_ID_PREFIX = 'tag:google.com,2005:reader/item/';
-const READING_LIST = 'user/-/state/com.google/reading-list';
-const STATES = { read: 'user/-/state/com.google/read', starred: 'user/-/state/com.google/starred' };
+export const READING_LIST = 'user/-/state/com.google/reading-list';
+export const STATES = { read: 'user/-/state/com.google/read', starred: 'user/-/state/com.google/starred' };
 
 const links = lenient(z.array(z.object({ href: optionalText, type: optionalText })));
 const body = lenient(z.object({ content: text }));
-const continuation = z.union([z.literal(''), remoteId]).nullish();
+export const continuation = z.union([z.literal(''), remoteId]).nullish();
 const itemSchema = z.object({
   id: z.string().regex(/^tag:google\.com,2005:reader\/item\/[\da-f]+$/i),
   title: text,
@@ -50,7 +43,6 @@ const itemSchema = z.object({
   categories: z.array(z.string()),
 });
 const itemsSchema = z.object({ items: z.array(itemSchema), continuation });
-const itemRefsSchema = z.object({ itemRefs: z.array(z.object({ id: z.string().min(1) })), continuation });
 
 function toShortId({ dialect }: ReaderApi, longId: string): string {
   const hex = longId.slice(LONG_ID_PREFIX.length);
@@ -124,21 +116,13 @@ export async function getItems(api: ReaderApi, ids: string[]): Promise<ServiceAr
   return items.map((item) => toArticle(api, item));
 }
 
-export async function listItemIds(api: ReaderApi, set: IdSetName): Promise<IdList> {
-  const { maxIdsPerPage, dropsFirstRow } = api.dialect;
-  let isCapped = false;
-  async function fetchPage(token: string | null): Promise<IdPage> {
-    const query = { ...toStreamFilter(api, { kind: set }), n: maxIdsPerPage, c: token };
-    const response = await api.read(itemRefsSchema, 'stream/items/ids', query);
-    const ids = response.itemRefs.map(({ id }) => id);
-    isCapped = ids.length >= maxIdsPerPage;
-    if (!response.continuation) return { ids, nextToken: null };
-    return { ids, nextToken: (dropsFirstRow && ids.at(-OVERLAP_ROW_COUNT)) || response.continuation };
-  }
-  const { ids, isComplete } = await (dropsFirstRow ? collectOverlappingIds : collectIds)(fetchPage);
-  return { ids, isComplete: isComplete && !isCapped };
-}
-
-export function markItems(api: ReaderApi, { field, value }: Mark, ids: string[]): Promise<void> {
-  return api.write('edit-tag', { [value ? 'a' : 'r']: STATES[field], i: ids.map((id) => toLongId(api, id)) });
+export async function markItems(
+  api: ReaderApi,
+  { field, value }: Mark,
+  ids: string[],
+): Promise<MarkRejection[]> {
+  await api.write('edit-tag', { [value ? 'a' : 'r']: STATES[field], i: ids.map((id) => toLongId(api, id)) });
+  if (field !== 'read' || value || !api.dialect.ignoresOldUnreadMarks) return [];
+  const reason = `This article is too old for ${api.http.serviceName} to mark it unread.`;
+  return (await getItems(api, ids)).filter(({ isRead }) => isRead).map(({ id }) => ({ id, reason }));
 }

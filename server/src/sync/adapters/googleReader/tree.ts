@@ -3,10 +3,9 @@ import { z } from 'zod';
 import type { TreeEditor } from '../../adapter.ts';
 import { createSubscribeError } from '../../serviceErrors.ts';
 import { numeric, optionalText, text } from '../shared/fields.ts';
-import { normalizeStreamId, type ReaderApi } from './api.ts';
+import { FEED_PREFIX, normalizeStreamId, type ReaderApi } from './api.ts';
 
 const LABEL_PREFIX = 'user/-/label/';
-const FEED_PREFIX = 'feed/';
 const ALREADY_SUBSCRIBED_PATTERN = /already subscribed/i;
 
 const labelId = z.string().transform(normalizeStreamId);

@@ -17,7 +17,13 @@ import type {
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders } from '../shared/authentication.ts';
 import { NUMERIC_ID_PATTERN, optionalText, remoteId, secondsTime, text } from '../shared/fields.ts';
-import { collectIds, collectIdsByOffset, parseNumericToken, toStateChange } from '../shared/paging.ts';
+import {
+  collectIds,
+  collectIdsByOffset,
+  mergeIdLists,
+  parseNumericToken,
+  toStateChange,
+} from '../shared/paging.ts';
 import { createSavedTree, SAVED_FEED_ID } from '../shared/readLater.ts';
 import { memoize, requestEach } from '../shared/requests.ts';
 
@@ -159,10 +165,7 @@ function createClient(http: ServiceHttp): ServiceClient {
     const changes =
       lists.length > 1 ? await listChanges(http, http.firstResponseTime ?? 0, MAX_PAGE_SIZE) : [];
     const movedIds = (changes ?? []).filter(({ state }) => state?.isRead === false).map(({ id }) => id);
-    return {
-      ids: new Set([...lists.flatMap(({ ids }) => [...ids]), ...movedIds]),
-      isComplete: changes !== null && lists.every(({ isComplete }) => isComplete),
-    };
+    return mergeIdLists([...lists, { ids: new Set(movedIds), isComplete: changes !== null }]);
   }
 
   return {

@@ -30,8 +30,12 @@ async function logIn(http: ServiceHttp, { username, password }: Secret): Promise
 
 async function listIds(index: StoryIndex, set: IdSetName): Promise<IdList> {
   if (set === 'starred') return { ids: new Set((await index.getStarred()).keys()), isComplete: true };
-  const { times, gaps } = await index.getUnread();
-  return { ids: new Set(times.keys()), isComplete: true, truncatedFeedIds: [...gaps.keys()] };
+  const { times, gaps, mutedFeedIds } = await index.getUnread();
+  return {
+    ids: new Set(times.keys()),
+    isComplete: true,
+    truncatedFeedIds: [...gaps.keys(), ...mutedFeedIds],
+  };
 }
 
 async function applyMark(

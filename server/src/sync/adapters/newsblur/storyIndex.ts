@@ -3,6 +3,7 @@ import type { Params, ServiceHttp } from '../../serviceHttp.ts';
 import { secondsTime } from '../shared/fields.ts';
 import { memoize } from '../shared/requests.ts';
 import { readResource } from './api.ts';
+import { feedsSchema } from './tree.ts';
 
 /** A hash list stops at this many stories per feed, with no sign that it did. */
 const MAX_HASHES_PER_FEED = 500;
@@ -18,6 +19,8 @@ export interface UnreadStories {
   times: StoryTimes;
   /** For each truncated feed, the period whose unread stories are not listed. */
   gaps: Map<string, { from: number; to: number }>;
+  /** A muted feed keeps its unread stories, but has no list of them. */
+  mutedFeedIds: string[];
 }
 
 export interface StoryIndex {
@@ -37,7 +40,7 @@ async function listHashesByFeed(
 
 async function listUnread(http: ServiceHttp): Promise<UnreadStories> {
   // The unread list skips a feed whose cached count is zero.
-  await readResource(http, z.object({}), 'feeds', { update_counts: true });
+  const { feeds } = await readResource(http, feedsSchema, 'feeds', { update_counts: true });
   const newest = await listHashesByFeed(http, {});
   const fullFeedIds = Object.keys(newest).filter((id) => (newest[id]?.length ?? 0) >= MAX_HASHES_PER_FEED);
   // Reading a full feed from its other end completes it, if the two lists meet.
@@ -50,7 +53,7 @@ async function listUnread(http: ServiceHttp): Promise<UnreadStories> {
     if (!times.has(lastHash)) gaps.set(feedId, { from, to: newest[feedId]?.at(-1)?.[1] ?? Infinity });
     for (const [hash, time] of oldest[feedId] ?? []) times.set(hash, time);
   }
-  return { times, gaps };
+  return { times, gaps, mutedFeedIds: feeds.filter(({ active }) => active === false).map(({ id }) => id) };
 }
 
 /** Stories carry no state, so it comes from these cached lists. */

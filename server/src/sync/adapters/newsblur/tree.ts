@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { TreeEditor } from '../../adapter.ts';
 import { createSubscribeError } from '../../serviceErrors.ts';
 import type { ServiceHttp } from '../../serviceHttp.ts';
-import { optionalText, remoteId, text } from '../shared/fields.ts';
+import { lenient, optionalText, remoteId, text } from '../shared/fields.ts';
 import { memoize } from '../shared/requests.ts';
 import { applyAction, postAction, readResource } from './api.ts';
 
@@ -20,8 +20,9 @@ const feedSchema = z.object({
   feed_title: text,
   feed_address: z.string(),
   feed_link: optionalText,
+  active: lenient(z.boolean()),
 });
-const feedsSchema = z.object({
+export const feedsSchema = z.object({
   // An account without feeds reports an empty array.
   feeds: z.union([
     z.record(z.string(), feedSchema).transform((feeds) => Object.values(feeds)),

@@ -36,6 +36,13 @@ export function toStateChange(
   return { id, changedAt, state: { isRead, isStarred } };
 }
 
+export function mergeIdLists(lists: IdList[]): IdList {
+  return {
+    ids: new Set(lists.flatMap(({ ids }) => [...ids])),
+    isComplete: lists.every(({ isComplete }) => isComplete),
+  };
+}
+
 /** Reads a list whose page tokens stay valid while it changes. */
 export async function collectIds(
   fetchPage: (token: string | null, seenIds: ReadonlySet<string>) => Promise<IdPage>,

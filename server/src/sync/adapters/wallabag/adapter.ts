@@ -14,7 +14,13 @@ import { hasUpstreamStatus } from '../../serviceErrors.ts';
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders, identifyByUsername, requestTokens } from '../shared/authentication.ts';
 import { isoTime, lenient, NUMERIC_ID_PATTERN, optionalText, text } from '../shared/fields.ts';
-import { collectIds, parseNumericToken, reachesSyncedArticles, toStateChange } from '../shared/paging.ts';
+import {
+  collectIds,
+  parseNumericToken,
+  reachesSyncedArticles,
+  toStateChange,
+  type IdPage,
+} from '../shared/paging.ts';
 import { createSavedTree, SAVED_FEED_ID } from '../shared/readLater.ts';
 import { requestEach } from '../shared/requests.ts';
 
@@ -101,20 +107,20 @@ async function listArticles(
   return { articles, nextToken: reachesSyncedArticles(query, articles) ? null : nextToken };
 }
 
-/** Numbered pages cannot overlap, so a list is complete only if the library did not change while it was read. */
+/** Numbered pages cannot overlap, so several are complete only if the library did not change meanwhile. */
 async function listIds(http: ServiceHttp, set: IdSetName): Promise<IdList> {
+  async function fetchPage(token: string | null): Promise<IdPage> {
+    const filter = { ...FILTERS[set], detail: 'metadata' };
+    const { entries, nextToken } = await listEntries(http, filter, METADATA_PAGE_SIZE, token);
+    return { ids: entries.map(({ id }) => String(id)), nextToken };
+  }
+  const firstPage = await fetchPage(null);
+  if (firstPage.nextToken === null) return { ids: new Set(firstPage.ids), isComplete: true };
+
   const readVersion = async (): Promise<string> =>
     JSON.stringify(await Promise.all([peekList(http, { sort: 'updated' }), peekList(http, FILTERS[set])]));
   const version = await readVersion();
-  const list = await collectIds(async (token) => {
-    const { entries, nextToken } = await listEntries(
-      http,
-      { ...FILTERS[set], detail: 'metadata' },
-      METADATA_PAGE_SIZE,
-      token,
-    );
-    return { ids: entries.map(({ id }) => String(id)), nextToken };
-  });
+  const list = await collectIds(fetchPage);
   return { ids: list.ids, isComplete: list.isComplete && version === (await readVersion()) };
 }
 
@@ -143,7 +149,8 @@ function createClient(http: ServiceHttp, { secret }: { secret: Secret }): Servic
         verifyService,
       ),
     listIds: (set) => listIds(http, set),
-    changeFeed: { reportsEveryChange: true, listChanges: (since) => listChanges(http, since) },
+    // A deletion leaves no trace in the change feed.
+    changeFeed: { reportsEveryChange: false, listChanges: (since) => listChanges(http, since) },
     getMarkBatchSize: () => 1,
     applyMark: async ({ field, value }, ids) => {
       const json = { [field === 'read' ? 'archive' : 'starred']: Number(value) };
