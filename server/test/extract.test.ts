@@ -18,6 +18,11 @@ test('the title and paragraphs are returned without the rest of the page', async
   });
 });
 
+test('a class on the root element does not bring in the rest of the page', async () => {
+  const { body } = await extractPage(`<html class="has-sidebar">${buildPage()}`);
+  expect(body.text).toBe(`${PARAGRAPH}\n\n${PARAGRAPH}`);
+});
+
 test('relative URLs become absolute', async () => {
   const { site, body } = await extractPage(
     buildPage('<p>See <a href="2">the next post</a> for more. <img src="/stones.jpg"></p>'),

@@ -27,7 +27,8 @@ export const httpUrl = string()
   .trim()
   .required()
   .max(MAX_URL_LENGTH)
-  .matches(/^https?:\/\/[^\s/?#]/i, 'must be an http or https URL');
+  .matches(/^https?:\/\/[^\s/?#]/i, 'must be an http or https URL')
+  .test('url', 'must be a valid URL', (value) => URL.canParse(value));
 const headerValue = string()
   .max(MAX_HEADER_VALUE_LENGTH)
   .matches(HEADER_VALUE, 'must be a valid header value')

@@ -22,6 +22,8 @@ export default function extractArticle(page: FetchedDocument): ExtractResponse |
   base.setAttribute('href', baseUrl);
   document.head.prepend(base);
 
+  // Readability would discard the root for a class such as "has-sidebar", and then return the whole page.
+  document.documentElement.removeAttribute('class');
   const article = new Readability(document).parse();
   const html = sanitizeHtml(article?.content ?? '', baseUrl);
   const text = html.split(BLOCK_END_TAG).map(extractText).filter(Boolean).join('\n\n');

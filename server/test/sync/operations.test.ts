@@ -1,5 +1,6 @@
 import { SERVICES } from '@riffle/contract';
 import { describe, expect, it } from 'vitest';
+import { serveRedirect } from '../support/documents.ts';
 import { startLoopbackServer } from '../support/loopbackServer.ts';
 import {
   expectSameState,
@@ -62,6 +63,29 @@ it.each([
   const { feed } = await client.applyOperation({ ...SUBSCRIBE, feedUrl: site.url + path });
   expect(user.listFeeds()).toHaveLength(expectedCount);
   expect(feed!.id).toBe(user.listFeeds().at(-1)!.id);
+});
+
+it('returns the subscription that a service reports only as a duplicate', async () => {
+  const target = await startLoopbackServer((_request, response) => response.end());
+  const moved = await serveRedirect(`${target.url}/feed`);
+  const { user, client } = await context.createAccount('freshrss', {
+    feeds: [{ title: 'Moved', feedUrl: `${target.url}/feed` }],
+  });
+  user.faults.onRequest = ({ url }) =>
+    (user.faults.body = url.includes('quickadd')
+      ? { numResults: 0, error: 'Already subscribed!' }
+      : undefined);
+  const { feed } = await client.applyOperation({ ...SUBSCRIBE, feedUrl: moved.url });
+  expect(feed).toMatchObject({ title: 'Moved' });
+});
+
+it('refuses a malformed feed URL as invalid_request', async () => {
+  const { client } = await context.createAccount('freshrss');
+  await expect(
+    client.applyOperation({ ...SUBSCRIBE, feedUrl: 'http://127.0.0.1:99999/' }),
+  ).rejects.toMatchObject({
+    code: 'invalid_request',
+  });
 });
 
 it('files a feed on the retry of a subscribe that failed halfway', async () => {

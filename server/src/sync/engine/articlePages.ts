@@ -28,7 +28,7 @@ export function isIdle(cursor: Cursor): boolean {
 }
 
 function needsSmallerPage(error: unknown, size: number): boolean {
-  if (hasErrorCode(error, 'response_too_large')) return size > SMALL_PAGE_SIZE;
+  if (hasErrorCode(error, 'response_too_large')) return size > 1;
   // Each timeout takes long, so only one is retried.
   return hasErrorCode(error, 'timeout') && size > PAGE_SIZE / RETRY_SIZE_DIVISOR;
 }

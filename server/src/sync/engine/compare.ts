@@ -5,8 +5,9 @@ import {
   type CompareResponse,
   type SetDifference,
 } from '@riffle/contract';
-import type { IdList, IdSetName, ServiceClient } from '../adapter.ts';
+import type { IdList, IdSetName, ServiceArticle, ServiceClient } from '../adapter.ts';
 import { mergeIdLists } from '../adapters/shared/paging.ts';
+import { hasErrorCode } from '../serviceErrors.ts';
 import type { Connection } from './connection.ts';
 import { normalizeArticles } from './normalize.ts';
 
@@ -40,12 +41,24 @@ export async function compareSets(
   return { unread, starred };
 }
 
+/** Halves `ids` for as long as the service's response is too large. */
+async function getArticles(client: ServiceClient, ids: string[]): Promise<ServiceArticle[]> {
+  try {
+    return await client.getArticles(ids);
+  } catch (error) {
+    if (!hasErrorCode(error, 'response_too_large') || ids.length === 1) throw error;
+    const middle = Math.ceil(ids.length / 2);
+    const firstHalf = await getArticles(client, ids.slice(0, middle));
+    return firstHalf.concat(await getArticles(client, ids.slice(middle)));
+  }
+}
+
 /** Fetches the articles that a comparison showed to be missing on the device. */
 export async function fetchArticlesById(
   { adapter, client }: Connection,
   ids: string[],
 ): Promise<ArticlesResponse> {
   const validIds = new Set(ids.filter((id) => adapter.articleIdPattern.test(id)));
-  const articles = validIds.size > 0 ? await client.getArticles([...validIds]) : [];
+  const articles = validIds.size > 0 ? await getArticles(client, [...validIds]) : [];
   return { articles: normalizeArticles(articles.filter(({ id }) => validIds.has(id))) };
 }

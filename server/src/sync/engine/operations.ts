@@ -91,8 +91,11 @@ async function subscribe(
   const { service, client } = connection;
   const folders = await resolveFolders(connection, tree, ref ? [ref] : []);
   const existing = findFeedByUrl(tree.feeds, feedUrl);
-  const feedId = existing?.id ?? (await requireEdit(connection, 'subscribe')(feedUrl, folders[0] ?? null));
-  if (feedId === null) return EMPTY_RESPONSE;
+  const feedId =
+    existing?.id ??
+    (await requireEdit(connection, 'subscribe')(feedUrl, folders[0] ?? null)) ??
+    findFeedByUrl(tree.feeds, await connection.resolveFeedUrl(feedUrl))?.id;
+  if (feedId === undefined) return EMPTY_RESPONSE;
 
   const subscribedTree = existing ? tree : await readTree(client);
   const listedFeed = describeFeed(subscribedTree, feedId).feed;

@@ -17,13 +17,7 @@ import type {
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders } from '../shared/authentication.ts';
 import { NUMERIC_ID_PATTERN, optionalText, remoteId, secondsTime, text } from '../shared/fields.ts';
-import {
-  collectIds,
-  collectIdsByOffset,
-  mergeIdLists,
-  parseNumericToken,
-  toStateChange,
-} from '../shared/paging.ts';
+import { collectIdsByOffset, mergeIdLists, parseNumericToken, toStateChange } from '../shared/paging.ts';
 import { createSavedTree, SAVED_FEED_ID } from '../shared/readLater.ts';
 import { memoize, requestEach } from '../shared/requests.ts';
 
@@ -111,13 +105,16 @@ async function listChanges(
 async function getArticles(http: ServiceHttp, ids: string[]): Promise<ServiceArticle[]> {
   const missingIds = new Set(ids);
   const found: ServiceArticle[] = [];
-  await collectIds(async (token) => {
-    const offset = parseNumericToken(token);
-    const { articles, isLast } = await listBookmarks(http, toSinceFilter(0), offset);
+  const { isComplete } = await collectIdsByOffset(MAX_PAGE_SIZE, async (offset) => {
+    if (missingIds.size === 0) return [];
+    const { articles, deletedIds } = await listBookmarks(http, toSinceFilter(0), offset);
     found.push(...articles.filter(({ id }) => missingIds.delete(id)));
-    const nextToken = isLast || missingIds.size === 0 ? null : String(offset + MAX_PAGE_SIZE);
-    return { ids: articles.map(({ id }) => id), nextToken };
+    return [...articles.map(({ id }) => id), ...deletedIds];
   });
+  // The device deletes a bookmark that is omitted.
+  if (missingIds.size > 0 && !isComplete) {
+    throw new ApiError('upstream_error', 'The Instapaper library changed while it was being read.');
+  }
   return found;
 }
 
