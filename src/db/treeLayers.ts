@@ -4,6 +4,7 @@ import { isTreeEdit } from '@/domain/changes';
 import { getFolderPath, type FeedState, type FolderState } from '@/domain/tree';
 import { projectTree, type Layers, type VisibleTree } from '@/domain/treeProjection';
 
+import { sql } from './kysely';
 import { listChanges } from './pendingChanges';
 import type { Database, Json, Tables } from './schema';
 import { parseJson, toFlag, toJson } from './sqlHelpers';
@@ -73,7 +74,9 @@ export async function loadAccountTree(db: Database, accountId: number): Promise<
 
 /** Returns whether any of `values` differs from the same property of `row`. */
 export function hasDifferences<Row extends object>(row: Row, values: Partial<Row>): boolean {
-  return (Object.keys(values) as (keyof Row)[]).some((key) => toJson(row[key]) !== toJson(values[key]));
+  return (Object.keys(values) as (keyof Row)[]).some(
+    (key) => row[key] !== values[key] && toJson(row[key]) !== toJson(values[key]),
+  );
 }
 
 /**
@@ -96,7 +99,7 @@ export async function rebuildTree(
       await tx.updateTable('folders').set(values).where('id', '=', folder.id).execute();
   }
 
-  for (const feed of feeds) {
+  const changedFeeds = feeds.flatMap((feed) => {
     const { isPresent, title, folderIds } = visible.feeds.get(feed.id) ?? feed.confirmed;
     const enclosingIds = folderIds.flatMap((folderId) => getFolderPath(visible.folders, folderId));
     const mustReadFolderId = enclosingIds.find((folderId) => flaggedIds.has(folderId)) ?? null;
@@ -109,7 +112,12 @@ export async function rebuildTree(
       mustReadOverride:
         feed.mustReadOverride ?? (hasLeftFlaggedFolder && !isMustReadEdit ? toFlag(true) : null),
     };
-    if (hasDifferences(feed, values))
-      await tx.updateTable('feeds').set(values).where('id', '=', feed.id).execute();
-  }
+    return hasDifferences(feed, values) ? { id: feed.id, ...values } : [];
+  });
+  if (changedFeeds.length === 0) return;
+  await sql`
+    update feeds set isPresent = value ->> 'isPresent', title = value ->> 'title', folderIds = value ->> 'folderIds',
+      mustReadFolderId = value ->> 'mustReadFolderId', mustReadOverride = value ->> 'mustReadOverride'
+    from json_each(${toJson(changedFeeds)}) where feeds.id = value ->> 'id'
+  `.execute(tx);
 }

@@ -2,7 +2,7 @@ import { isReadLaterService } from './accounts';
 import { sumBy } from './collections';
 import type { Source } from './scope';
 import { getSourceKey } from './sourceKey';
-import type { AccountBranch, Branch, FolderBranch } from './sourceTree';
+import { flattenFolders, type AccountBranch, type Branch, type FolderBranch } from './sourceTree';
 import type { Feed } from './tree';
 
 export type SourcesMode = 'unread' | 'all';
@@ -26,7 +26,8 @@ interface GroupSummary {
   failingCount: number;
 }
 
-export type AccountRow = RowBase & GroupSummary & { kind: 'account'; branch: AccountBranch };
+export type AccountRow = RowBase &
+  GroupSummary & { kind: 'account'; branch: AccountBranch; areFoldersCollapsed: boolean };
 export type FolderRow = RowBase & GroupSummary & { kind: 'folder'; branch: FolderBranch };
 /** A feed has one row in each of its folders. */
 export type FeedRow = RowBase & { kind: 'feed'; feed: Feed; folderId: number | null };
@@ -49,6 +50,10 @@ export function getRowName(row: FolderRow | FeedRow): string {
 export function isRowLocalOnly(row: TreeRow): boolean {
   if (row.kind === 'account') return false;
   return row.kind === 'folder' ? row.branch.folder.isLocalOnly : row.feed.isLocalOnly;
+}
+
+export function listFolderKeys(branch: Branch): string[] {
+  return flattenFolders(branch).map(({ folder }) => getSourceKey({ kind: 'folder', id: folder.id }));
 }
 
 /** Lists the visible rows of every account's tree, in display order. */
@@ -93,7 +98,8 @@ export function listTreeRows(
   for (const branch of branches) {
     const { account } = branch;
     const summary = summarizeGroup(getSourceKey({ kind: 'account', id: account.id }), branch);
-    rows.push({ ...summary, kind: 'account', parentKey: null, depth: 0, branch });
+    const areFoldersCollapsed = listFolderKeys(branch).every((key) => collapsedKeySet.has(key));
+    rows.push({ ...summary, kind: 'account', parentKey: null, depth: 0, branch, areFoldersCollapsed });
     if (!summary.isCollapsed && !isReadLaterService(account.service))
       appendChildren(branch, null, summary.key, 0);
   }

@@ -8,7 +8,7 @@ import { showToast } from '@/stores/toastStore';
 import { useLibraryMutation } from './useLibraryMutation';
 import { useRuntime } from './useRuntime';
 
-interface MembershipChange {
+export interface MembershipChange {
   targets: MembershipTargets;
   /** Names the targets in the toast. */
   name: string;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { isReadLaterService } from '@/domain/accounts';
 import {
   canChangeFolderMembership,
@@ -7,30 +6,38 @@ import {
   getFolderMembership,
   type Membership,
 } from '@/domain/mustReadMembership';
-import { getSourceKey } from '@/domain/sourceKey';
+import type { Source } from '@/domain/scope';
 import {
   getRowSource,
+  listFolderKeys,
   type AccountRow,
   type FeedRow,
   type FolderRow,
   type TreeRow,
 } from '@/domain/sourceRows';
-import { flattenFolders, type Branch } from '@/domain/sourceTree';
-import { useMarkSourceRead } from '@/hooks/useBulkMark';
-import { useGate } from '@/hooks/useGate';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useChangeMembership } from '@/hooks/useSetMustRead';
-import { setRowsCollapsed, useSourcesLayoutStore } from '@/stores/sourcesLayoutStore';
+import type { Gate } from '@/hooks/useGate';
+import type { MembershipChange } from '@/hooks/useSetMustRead';
+import { i18n } from '@/locales';
+import { setRowsCollapsed } from '@/stores/sourcesLayoutStore';
+import type { SyncEngine } from '@/sync/engine';
 import type { RowAction, RowActions, SheetRequest } from './rowActionsContext';
 
+interface ActionDependencies extends Pick<RowActions, 'openSheet'> {
+  engine: SyncEngine;
+  gate: Gate;
+  markSourceRead(source: Source): void;
+  changeMembership(change: MembershipChange): void;
+}
+
 /** Returns a function that lists what can be done with a row of the tree. */
-export function useActionBuilder(openSheet: RowActions['openSheet']): RowActions['listActions'] {
-  const { t } = useTranslation(['sources', 'management', 'mustRead']);
-  const { engine } = useRuntime();
-  const gate = useGate('feedManagement');
-  const markSourceRead = useMarkSourceRead();
-  const changeMembership = useChangeMembership();
-  const collapsedKeys = useSourcesLayoutStore((state) => state.collapsedKeys);
+export function createActionBuilder({
+  engine,
+  gate,
+  openSheet,
+  markSourceRead,
+  changeMembership,
+}: ActionDependencies): RowActions['listActions'] {
+  const t = i18n.getFixedT(null, ['sources', 'management', 'mustRead']);
 
   function gateSheet(request: SheetRequest): Pick<RowAction, 'isLocked' | 'tone' | 'onPress'> {
     return {
@@ -131,15 +138,13 @@ export function useActionBuilder(openSheet: RowActions['openSheet']): RowActions
     ];
   }
 
-  function buildCollapseAllAction(branch: Branch): RowAction {
-    const keys = flattenFolders(branch).map(({ folder }) => getSourceKey({ kind: 'folder', id: folder.id }));
-    const areAllCollapsed = keys.every((key) => collapsedKeys.includes(key));
+  function buildCollapseAllAction({ branch, areFoldersCollapsed }: AccountRow): RowAction {
     return {
-      label: t(areAllCollapsed ? 'actions.expandFolders' : 'actions.collapseFolders'),
-      icon: areAllCollapsed ? 'chevron-expand' : 'chevron-collapse',
+      label: t(areFoldersCollapsed ? 'actions.expandFolders' : 'actions.collapseFolders'),
+      icon: areFoldersCollapsed ? 'chevron-expand' : 'chevron-collapse',
       tone: 'neutral',
       isMenuOnly: true,
-      onPress: () => setRowsCollapsed(keys, !areAllCollapsed),
+      onPress: () => setRowsCollapsed(listFolderKeys(branch), !areFoldersCollapsed),
     };
   }
 
@@ -165,7 +170,7 @@ export function useActionBuilder(openSheet: RowActions['openSheet']): RowActions
     return [
       ...listMarkActions(row),
       buildNewFolderAction(row),
-      ...(folders.length > 0 ? [buildCollapseAllAction(row.branch)] : []),
+      ...(folders.length > 0 ? [buildCollapseAllAction(row)] : []),
       ...accountActions,
     ];
   }
