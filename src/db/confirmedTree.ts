@@ -8,6 +8,7 @@ import { isIdReused, matchFeeds, matchFolders } from '@/domain/treeMatching';
 import { requestFullCheck } from './accounts';
 import { insertHiddenFeed, purgeFeed, updateFeeds } from './feeds';
 import { insertHiddenFolder, updateFolder } from './folders';
+import { listChanges } from './pendingChanges';
 import type { Database } from './schema';
 import { toJson } from './sqlHelpers';
 import {
@@ -71,6 +72,9 @@ async function confirmFolders(
       await updateFolder(tx, folderId, { remoteId, confirmed: toJson(confirmed) });
     }
   }
+  // A queued subscribe or move creates its folder again when it is sent.
+  for (const { content } of await listChanges(tx, { accountId }))
+    if ('folderIds' in content) for (const folderId of content.folderIds) unlisted.delete(folderId);
   for (const folder of unlisted.values())
     if (folder.remoteId !== null) await confirmFolderRemoval(tx, folder);
   return folderIds;

@@ -100,6 +100,20 @@ test('a mark that always fails is not batched with later marks', async () => {
   expect(articles[1].isRead).toBe(true);
 });
 
+test('a new folder waits for the failing rename that frees its name', async () => {
+  const { device, backend, accountId } = await createSyncedDevice([], 'miniflux');
+  backend.beforeRequest = failRequestsWith('renameFolder');
+  const folderId = await device.createFolder(accountId, 'Tech');
+  await device.applyEdit(accountId, { kind: 'renameFolder', folderId, name: 'Code' });
+  await device.createFolder(accountId, 'Tech');
+
+  await syncRepeatedly(device, ISSUE_ATTEMPT_COUNT);
+
+  expect(findSyncIssues(await device.listQueue())).toMatchObject([
+    { waiting: [{ content: { kind: 'createFolder' } }], dependents: [] },
+  ]);
+});
+
 describe('an outage', () => {
   test('costs a run at most three sends, however long the queue is', async () => {
     const { device, backend, accountId } = await createSyncedDevice();

@@ -78,6 +78,19 @@ test('an unreachable backend sets offline and spends an attempt', async () => {
   expect(await device.listQueue()).toMatchObject([{ attempts: 1 }]);
 });
 
+test('a send that reaches the backend ends the offline status', async () => {
+  const { device, backend, accountId } = await createSyncedDevice(['A']);
+  backend.beforeRequest = () =>
+    Promise.reject(new FailureError({ code: 'backend_unreachable', message: 'Refused.' }));
+  await device.sync();
+  backend.beforeRequest = undefined;
+
+  await device.markByTitle('read', 'A');
+  await device.sync('edit');
+
+  expect((await device.getAccount(accountId)).status).toBe('ok');
+});
+
 describe('a 429', () => {
   test('pauses the account across a relaunch, without asking for a sign-in', async () => {
     const { device, backend, accountId } = await createQueuedRead(429);

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { retryChanges } from '@/db/pendingChanges';
 import { FailureError } from '@/domain/failures';
 import { findSyncIssues } from '@/domain/queueSummary';
+import { MINUTE_MS } from '@/domain/time';
 import { createSyncedDevice } from '../../test/library/fixtures';
 
 function throwTimeout() {
@@ -58,6 +59,32 @@ test('one action across accounts sends each service its own ids', async () => {
     { tokenRef: 'freshrss:reader', ids: [articles[0].id] },
     { tokenRef: 'feedbin:reader', ids: [other.id] },
   ]);
+});
+
+describe('on a service with a small write quota, marks', () => {
+  async function readOneByOne() {
+    const setup = await createSyncedDevice(['A', 'B'], 'inoreader');
+    for (const title of ['A', 'B']) {
+      await setup.device.markByTitle('read', title);
+      await setup.device.sync('edit');
+    }
+    return setup;
+  }
+
+  test('are collected for five minutes', async () => {
+    const { device, backend } = await readOneByOne();
+
+    expect(backend.listBodies('sendMarks')).toEqual([]);
+    expect([...device.timers]).toMatchObject([{ dueAt: device.now + 5 * MINUTE_MS }]);
+  });
+
+  test('go out together with any sync', async () => {
+    const { device, backend } = await readOneByOne();
+
+    await device.sync('automatic');
+
+    expect(backend.listBodies<MarksRequest>('sendMarks').map(({ ids }) => ids.length)).toEqual([2]);
+  });
 });
 
 describe('opposite marks', () => {

@@ -1,5 +1,9 @@
+import { SERVICES } from '@riffle/contract';
+
 import { getAccount } from '@/db/accounts';
 import { listChanges } from '@/db/pendingChanges';
+import type { Account } from '@/domain/accounts';
+import { isMark, type PendingChange } from '@/domain/changes';
 import type { Failure } from '@/domain/failures';
 import { findSendable } from '@/domain/queueRules';
 import { isWaitRunning, SECOND_MS } from '@/domain/time';
@@ -34,6 +38,18 @@ export function isPullDue({ request, account, getTime }: SyncRun, minIntervalMs:
   return Math.abs(getTime() - account.lastSyncAt) >= minIntervalMs;
 }
 
+/** Returns when to send a queue of marks that are still being collected, or `null` if it need not wait. */
+export function getMarkDelayEnd(
+  { service }: Account,
+  queue: readonly PendingChange[],
+  now: number,
+): number | null {
+  const [head] = queue;
+  if (!head || service === 'local' || !queue.every(({ content }) => isMark(content))) return null;
+  const delayMs = (SERVICES[service].markDelaySeconds ?? 0) * SECOND_MS;
+  return isWaitRunning(head.createdAt + delayMs, delayMs, now) ? head.createdAt + delayMs : null;
+}
+
 /** Returns when and how the account is to run again by itself, or `null` if only an outside event can help. */
 export async function planRetry(
   { db, isOnline, getTime }: SyncEnvironment,
@@ -41,9 +57,10 @@ export async function planRetry(
 ): Promise<{ retryAt: number; request: SyncRequest } | null> {
   const account = await getAccount(db, accountId);
   if (!account || account.status === 'authFailed' || !isOnline()) return null;
-  const [head] = findSendable(await listChanges(db, { accountId }));
+  const queue = findSendable(await listChanges(db, { accountId }));
   const probeAt = account.status === 'offline' ? getTime() + BACKEND_PROBE_INTERVAL_MS : null;
-  const retryAt = account.pausedUntil ?? head?.nextAttemptAt ?? probeAt;
+  const retryAt =
+    account.pausedUntil ?? queue[0]?.nextAttemptAt ?? probeAt ?? getMarkDelayEnd(account, queue, getTime());
   if (retryAt === null) return null;
   return { retryAt, request: { pull: account.lastFailure ? 'ifDue' : 'none', skipsBackoff: true } };
 }

@@ -50,6 +50,26 @@ test('a pull does not revert a queued rename', async () => {
   expect(await listFeeds(device.db)).toMatchObject([{ title: 'Mine' }]);
 });
 
+test('a queued move keeps its destination when a pull no longer lists that empty folder', async () => {
+  const { device, backend, accountId, service, feed } = await createSyncedDevice();
+  service.addFolder('Tech');
+  await device.sync();
+  const folderIds = [(await device.findFolder('Tech')).id];
+  await device.applyEdit(accountId, {
+    kind: 'moveFeed',
+    feedId: (await device.findFeed('News')).id,
+    folderIds,
+  });
+  service.folders = [];
+  backend.beforeRequest = failOperation('moveFeed', 'timeout');
+  await device.sync();
+
+  backend.beforeRequest = undefined;
+  await device.sync();
+
+  expect(feed.folderIds).toEqual(['label/Tech']);
+});
+
 test('a subscribe whose reply is lost gives one feed', async () => {
   const { device, backend, accountId } = await createSyncedDevice();
   const feedId = await device.subscribe(accountId, FEED_URL);

@@ -46,6 +46,8 @@ export interface ServiceDefinition {
   markBatchSize: number;
   /** The minimum interval between automatic pulls, which keeps an account within the service's quota. */
   minPullIntervalSeconds: number;
+  /** How long marks are collected before they are sent, where write requests have a small quota. */
+  markDelaySeconds?: number;
   capabilities: Capabilities;
 }
 
@@ -97,6 +99,7 @@ export const SERVICES: Record<ServiceId, ServiceDefinition> = {
     credentialFields: [],
     oauth: 'operatorClient',
     minPullIntervalSeconds: 5400,
+    markDelaySeconds: 300,
     capabilities: LABEL_FOLDERS,
   },
   newsblur: {

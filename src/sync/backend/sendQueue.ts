@@ -14,6 +14,7 @@ import { isBackingOff, isFailed } from '@/domain/queueRules';
 import { planSends } from '@/domain/sendOrder';
 
 import type { BackendRun } from '../environment';
+import { getMarkDelayEnd } from '../schedule';
 import { sendEdit } from './sendEdit';
 import { sendMarkBatch } from './sendMarks';
 
@@ -102,19 +103,22 @@ async function sendLeadingEdits(run: SendRun, queue: readonly PendingChange[]): 
 export async function sendQueue(
   baseRun: BackendRun,
   { skipsBackoff }: { skipsBackoff: boolean },
-): Promise<void> {
+): Promise<{ hasSent: boolean }> {
   const run: SendRun = { ...baseRun, deferredIds: new Set() };
   const isDeferred = (change: PendingChange): boolean =>
     run.deferredIds.has(change.id) || (!skipsBackoff && isBackingOff(change, run.getTime()));
 
+  let hasSent = false;
   for (let failureCount = 0; failureCount < MAX_CONSECUTIVE_FAILURES;) {
     const changes = await listChanges(run.db, { accountId: run.account.id });
     const queue = planSends(changes, { isDeferred, followsFailure: failureCount > 0 });
     const [head] = queue;
-    if (!head) return;
+    if (!head || (!skipsBackoff && getMarkDelayEnd(run.account, queue, run.getTime()) !== null)) break;
     const outcome = isMark(head.content)
       ? await sendLeadingMarks(run, queue, head, head.content.kind)
       : await sendLeadingEdits(run, queue);
     failureCount = outcome === 'deferred' ? failureCount + 1 : 0;
+    hasSent ||= outcome === 'sent';
   }
+  return { hasSent };
 }

@@ -22,11 +22,13 @@ export async function syncBackendAccount(baseRun: SyncRun, serviceId: ServiceId)
     });
   }
   const run: BackendRun = { ...baseRun, tokenRef, service: SERVICES[serviceId] };
-  await sendQueue(run, request);
+  const { hasSent } = await sendQueue(run, request);
 
   const { lastFullCheckAt } = (await getAccount(db, account.id)) ?? account;
   const needsFullCheck = lastFullCheckAt === null && account.lastFailure === null;
-  if (!needsFullCheck && !isPullDue(run, run.service.minPullIntervalSeconds * SECOND_MS)) return false;
+  const hasReconnected = hasSent && account.status === 'offline';
+  if (!needsFullCheck && !hasReconnected && !isPullDue(run, run.service.minPullIntervalSeconds * SECOND_MS))
+    return false;
   await pullAllPages(run);
   await compareWithService(run);
   await recordAccountFeedsSynced(db, account.id, run.getTime());
