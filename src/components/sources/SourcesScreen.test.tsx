@@ -80,7 +80,7 @@ describe('premium gates', () => {
     ['free', ['/list', '/premium', '/premium', '/premium']],
     ['premium', ['/list', '/hot-links', '/list', '/list']],
     ['expired', ['/list', '/hot-links', '/list', '/list']],
-  ] as const)('the tiles of a %s reader open %j', async (status, expectedPaths) => {
+  ] as const)('with status %s, the tiles open %j', async (status, expectedPaths) => {
     setPremiumStatus(status);
     const { view } = await renderSources();
     const paths = [];
@@ -98,7 +98,7 @@ describe('premium gates', () => {
     ['free', '/premium'],
     ['premium', '/'],
     ['expired', '/premium'],
-  ] as const)('every management action takes a %s reader to %s', async (status, expectedPath) => {
+  ] as const)('with status %s, every management action ends on %s', async (status, expectedPath) => {
     setPremiumStatus(status);
     const { view } = await renderSources();
     const actionsByRow = {
@@ -113,7 +113,7 @@ describe('premium gates', () => {
         expect([actionName, view.getPathname()]).toEqual([actionName, expectedPath]);
         if (status === 'premium') await pressButton('Close');
         else act(() => router.back());
-        await waitFor(() => expect(screen.queryByTestId('modal')).toBeNull());
+        await waitFor(() => expect(screen.queryAllByTestId('modal').length).toBe(0));
       }
     }
   });
@@ -154,7 +154,7 @@ test('the keyboard selection moves on when its row is marked read and hidden', a
 
   pressKey('A', { shiftKey: true });
 
-  await waitFor(() => expect(screen.queryByText('Tech')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Tech').length).toBe(0));
   expect(within(await findControl('Wire')).getByTestId('selection-ring')).toBeTruthy();
 });
 
@@ -186,7 +186,7 @@ test('deleting a saved search can be undone', async () => {
   await saveSearch(device.db, { query: 'ferry', source: { kind: 'all' } });
   await act(() => refreshLibrary(['search']));
   await runNamedAction('ferry', 'delete');
-  await waitFor(() => expect(screen.queryByText('ferry')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('ferry').length).toBe(0));
 
   await pressButton('Undo');
 
