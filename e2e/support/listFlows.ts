@@ -72,10 +72,12 @@ export async function scrollToArticle(page: Page, title: string) {
   const row = getArticleRow(page, title);
   await expect(async () => {
     if ((await row.count()) === 0) {
-      await page
-        .getByTestId('article-list')
-        .filter({ visible: true })
-        .evaluate((list) => list.scrollBy(0, list.clientHeight));
+      // Stopping at the lowest drawn row cannot overshoot, however far drawing lags.
+      await getArticleRows(page).evaluateAll((rows) =>
+        rows
+          .sort((first, second) => second.getBoundingClientRect().top - first.getBoundingClientRect().top)[0]
+          ?.scrollIntoView(),
+      );
     }
     expect(await row.count()).toBe(1);
   }).toPass({ intervals: [10] });

@@ -76,6 +76,7 @@ export const ArticleRow = memo(function ArticleRow({
           </Pressable>
           <Pressable
             label={i18n.t('list:action.openMenu')}
+            accessible={IS_WEB}
             aria-hidden={!IS_WEB}
             tabIndex={-1}
             onPress={() => runAction('openMenu')}

@@ -21,10 +21,6 @@ export function useListContinuity(
 
   useLayoutEffect(() => viewport.resetPosition(), [scope, viewport]);
 
-  useEffect(() => {
-    if (isFocused && scope) saveUiState({ scope, listPosition: viewport.getPosition() });
-  }, [isFocused, scope, viewport]);
-
   async function revealArticle(articleId: number): Promise<void> {
     const article = await getArticleSummary(runtime.db, articleId);
     if (!article) return;
@@ -45,17 +41,19 @@ export function useListContinuity(
   }
 
   const resumeList = useEffectEvent(async () => {
-    const { reading } = useUiStore.getState();
-    if (reading) {
-      saveUiState({ reading: null });
-      await revealArticle(reading.articleId);
-    } else if (isInTab) {
-      await reenterTab();
-    }
+    const { reading, scope: readerScope } = useUiStore.getState();
+    saveUiState({ reading: null });
+    if (reading && readerScope === scope) await revealArticle(reading.articleId);
+    else if (isInTab) await reenterTab();
   });
 
   useEffect(() => {
     if (isFocused && wasCovered.current) resumeList().catch(runtime.reportError);
     wasCovered.current = !isFocused;
   }, [isFocused, runtime]);
+
+  // This follows the effect above, which needs the scope that the reader used.
+  useEffect(() => {
+    if (isFocused && scope) saveUiState({ scope, listPosition: viewport.getPosition() });
+  }, [isFocused, scope, viewport]);
 }
