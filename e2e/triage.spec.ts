@@ -125,13 +125,12 @@ test('mark-on-scroll marks every row of a fast fling, and none that focus or key
   await scrollByTouch(page, page.getByTestId('article-list'), 12_000);
 
   await expect(getArticleRow(page, 'Story 22')).toBeHidden();
-  const firstVisibleIndex = titles.indexOf((await listVisibleTitles(page))[0]);
-  await expect
-    .poll(() => listUnreadTitles().length)
-    .toBeLessThanOrEqual(21 + titles.length - firstVisibleIndex);
-  expect(listUnreadTitles()).toEqual(
-    expect.arrayContaining([...titles.slice(0, 20), ...titles.slice(firstVisibleIndex)]),
-  );
+  await expect(async () => {
+    const firstVisibleIndex = titles.indexOf((await listVisibleTitles(page))[0]);
+    // The row above can still have its margin in view, so it may be either read or unread.
+    const unreadTitles = listUnreadTitles().filter((title) => title !== titles[firstVisibleIndex - 1]);
+    expect(unreadTitles).toEqual([...titles.slice(0, 20), ...titles.slice(firstVisibleIndex)]);
+  }).toPass();
 });
 
 test('a row marked by scrolling dims in place', async ({ page, backend }) => {

@@ -69,17 +69,19 @@ export async function chooseMarkOption(page: Page, optionId: 'all' | '12h' | '1d
 
 /** Scrolls without any input event, as a screen reader does, until the row is at the top of the viewport. */
 export async function scrollToArticle(page: Page, title: string) {
-  const row = getArticleRow(page, title);
-  await expect(async () => {
-    if ((await row.count()) === 0) {
-      // Stopping at the lowest drawn row cannot overshoot, however far drawing lags.
-      await getArticleRows(page).evaluateAll((rows) =>
-        rows
-          .sort((first, second) => second.getBoundingClientRect().top - first.getBoundingClientRect().top)[0]
-          ?.scrollIntoView(),
-      );
-    }
-    expect(await row.count()).toBe(1);
-  }).toPass({ intervals: [10] });
-  await row.evaluate((element) => element.scrollIntoView());
+  const scrollOneStep = () =>
+    getArticleRows(page).evaluateAll(async (rows, labelStart) => {
+      const getTop = (element: Element) => element.getBoundingClientRect().top;
+      rows.sort((first, second) => getTop(first) - getTop(second));
+      // After a jump the list draws ahead of its viewport for a moment; a step then could skip the target.
+      if (!rows[0] || getTop(rows[0]) > getTop(rows[0].closest('[data-testid="article-list"]')!))
+        return false;
+      const target = rows.find((row) => row.ariaLabel!.startsWith(labelStart));
+      (target ?? rows.at(-1)!).scrollIntoView();
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      return target !== undefined;
+    }, `${title},`);
+  await expect.poll(scrollOneStep, { intervals: [10] }).toBe(true);
+  await expect.poll(async () => (await listVisibleTitles(page))[0]).toBe(title);
 }
