@@ -27,7 +27,7 @@ function recordFailure({ db, account, getTime }: SyncRun, failure: Failure): Pro
   });
 }
 
-/** Any other failure makes a pull due at once. If this one did, a patchy network would use up the quota. */
+/** Any other failure makes a pull due at once. If this one did, a patchy network would use up a service's quota. */
 async function clearOfflineFailure(run: SyncRun): Promise<Account> {
   const { db, account } = run;
   if (account.status !== 'offline' || account.lastFailure?.code !== 'offline') return account;
@@ -48,7 +48,7 @@ export async function runAccount(context: Omit<SyncRun, 'account'>, accountId: n
   const run = { ...context, account };
   try {
     if (!run.isOnline()) throw new FailureError(OFFLINE_FAILURE);
-    run.account = await clearOfflineFailure(run);
+    if (account.service !== 'local') run.account = await clearOfflineFailure(run);
     if (account.pausedUntil !== null) await updateAccount(db, accountId, { pausedUntil: null });
     const hasPulled =
       account.service === 'local'

@@ -56,7 +56,8 @@ export class Oracle {
   }
 
   recordRestore(before: Snapshot, after: Snapshot) {
-    for (const key of Object.keys(after).filter(isMarkKey)) {
+    // A pull can store an article between the two snapshots, so the keys come from the first.
+    for (const key of Object.keys(before).filter(isMarkKey)) {
       if (before[key] !== after[key] && !this.discardedIntents.has(key)) {
         this.violations.push(`Restore changed ${key}, which was not discarded or was edited since.`);
       }

@@ -175,6 +175,17 @@ test('a refresh sends the validators of the last response', async () => {
   });
 });
 
+test('reconnecting refreshes at once', async () => {
+  const { device, site } = await createLocalFeeds(serveBody(buildFeed()));
+
+  for (const isOnline of [false, true]) {
+    device.isOnline = isOnline;
+    await device.sync('automatic');
+  }
+
+  expect(site.requests).toHaveLength(2);
+});
+
 test('a failing feed records the cause, and keeps its articles and last success', async () => {
   const { device, site, readFeed } = await createLocalFeeds(serveBody(buildFeed(buildItem('A'))));
   const lastSuccessAt = device.now;
