@@ -12,7 +12,7 @@ export type Snapshot = Record<string, Value>;
 interface State<Id> {
   articles: { title: string; isRead: boolean; isStarred: boolean }[];
   feeds: { feedUrl: string; title: string; folderIds: Id[] }[];
-  folders: { id: Id; name: string }[];
+  folders: { id: Id; name: string; isLocalOnly?: boolean }[];
 }
 
 function toSnapshot<Id>({ articles, feeds, folders }: State<Id>) {
@@ -27,7 +27,7 @@ function toSnapshot<Id>({ articles, feeds, folders }: State<Id>) {
     snapshot[`folder:${feedUrl}`] = folders.find(({ id }) => folderIds.includes(id))?.name[0] ?? 'root';
   }
   // Where ids derive from names, filing a feed under a name that has just changed creates a second folder.
-  const names = folders.map(({ name }) => name).sort();
+  const names = folders.flatMap(({ name, isLocalOnly }) => (isLocalOnly ? [] : name)).sort();
   for (const [letter, group] of groupBy(names, (name) => name[0])) snapshot[`name:${letter}`] = group.join();
   return snapshot;
 }
@@ -37,7 +37,7 @@ export function readService({ articles, feeds, folders }: StandInService) {
 }
 
 export async function readDevice(device: TestDevice) {
-  const folders = (await listFolders(device.db)).filter((folder) => !folder.isLocalOnly);
+  const folders = await listFolders(device.db);
   return toSnapshot({
     articles: await device.listArticles({ filter: 'all' }),
     feeds: await listFeeds(device.db),
