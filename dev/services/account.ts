@@ -22,6 +22,8 @@ export interface Feed {
   folderIds: number[];
   /** Hidden on FreshRSS, or muted on NewsBlur. */
   isHidden?: boolean;
+  /** FreshRSS's "Show in its feed". */
+  isShownSeparately?: boolean;
 }
 
 export interface Article {

@@ -48,15 +48,18 @@ function createRoutes(dialect: Dialect): Routes {
     }),
     [`GET ${api}/tag/list`]: (request) => ({ tags: listTags(dialect, request) }),
     [`GET ${api}/subscription/list`]: ({ user, account }) => ({
-      subscriptions: account.feeds.map((feed) => ({
-        id: dialect.ids.formatFeedId(feed),
-        title: dialect.encodeTitle(feed.title),
-        url: feed.feedUrl,
-        htmlUrl: feed.siteUrl,
-        categories: account
-          .listFoldersOf(feed)
-          .map(({ name }) => ({ id: `${getUserPrefix(dialect, user)}/label/${name}`, label: name })),
-      })),
+      subscriptions: account.feeds
+        .filter(({ isHidden }) => !isHidden)
+        .map((feed) => ({
+          id: dialect.ids.formatFeedId(feed),
+          title: dialect.encodeTitle(feed.title),
+          url: feed.feedUrl,
+          htmlUrl: feed.siteUrl,
+          'frss:priority': feed.isShownSeparately ? 'feed' : undefined,
+          categories: account
+            .listFoldersOf(feed)
+            .map(({ name }) => ({ id: `${getUserPrefix(dialect, user)}/label/${name}`, label: name })),
+        })),
     }),
     [`POST ${api}/subscription/quickadd`]: ({ account, form, beginWrite, loadFeed }) => {
       beginWrite();

@@ -1,4 +1,4 @@
-import { getArrivalTime, type Article } from '../account.ts';
+import { getArrivalTime, type Article, type Feed } from '../account.ts';
 import { readNumber, Reply, toSeconds, type Routes, type UserRequest } from '../protocol.ts';
 import type { StandInUser } from '../user.ts';
 import type { Dialect } from './googleReaderDialects.ts';
@@ -46,6 +46,10 @@ function formatItem(dialect: Dialect, user: StandInUser, article: Article): obje
   };
 }
 
+function isInSharedStream({ isHidden, isShownSeparately }: Feed, stream: string): boolean {
+  return !isHidden && (!isShownSeparately || stream === STARRED_STATE);
+}
+
 function selectPage(
   dialect: Dialect,
   { query, pathParams, account }: UserRequest,
@@ -60,11 +64,11 @@ function selectPage(
   const articles = account.selectArticles({
     feedId: stream.startsWith('feed/') ? (feed?.id ?? 0) : undefined,
     isRead: query.get('xt') === READ_STATE ? false : query.get('it') === READ_STATE || undefined,
-    isStarred: [stream, query.get('it')].includes(STARRED_STATE) || undefined,
+    isStarred: stream === STARRED_STATE || undefined,
     where: (article) =>
       article.arrivedAtUsec >= oldestUsec &&
       (stream !== READ_STATE || article.isRead) &&
-      (!article.feed.isHidden || article.feed === feed),
+      (article.feed === feed || isInSharedStream(article.feed, stream)),
     beforeId: continuation ? dialect.ids.parseArticleId(continuation, account) + droppedRowCount : undefined,
     offset: droppedRowCount,
     limit: count,
@@ -75,16 +79,6 @@ function selectPage(
 
 export function createItemRoutes(dialect: Dialect, api: string): Routes {
   return {
-    [`GET ${api}/unread-count`]: ({ account }) => {
-      const articles = account.selectArticles({ isOldestFirst: true });
-      const newestByFeed = new Map(articles.map(({ feed, arrivedAtUsec }) => [feed, arrivedAtUsec]));
-      return {
-        unreadcounts: account.feeds.map((feed) => ({
-          id: dialect.ids.formatFeedId(feed),
-          newestItemTimestampUsec: String(newestByFeed.get(feed) ?? 0),
-        })),
-      };
-    },
     [`GET ${api}/stream/items/ids`]: (request) => {
       const { articles, continuation } = selectPage(dialect, request, dialect.maxIdsPerPage);
       return {

@@ -4,8 +4,8 @@
  * bucket's checksum is the sum of its hashes modulo 2^32. The device computes the same sums in SQL.
  */
 
-export const CHECKSUM_MODULUS = 2 ** 32;
-export const MAX_BUCKET_COUNT = 320;
+const CHECKSUM_MODULUS = 2 ** 32;
+const MAX_BUCKET_COUNT = 320;
 const IDS_PER_BUCKET = 64;
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const DIGITS_PER_CHECKSUM = 6;

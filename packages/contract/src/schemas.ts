@@ -17,7 +17,7 @@ import type { SessionRequest } from './sync.ts';
 export const MAX_URL_LENGTH = 4096;
 export const MAX_HEADER_VALUE_LENGTH = 1024;
 /** The maximum number of URLs in one `POST /media` request. */
-export const MAX_MEDIA_URLS = 200;
+const MAX_MEDIA_URLS = 200;
 
 const HEADER_VALUE = /^[\t\x20-\x7e\x80-\xff]*$/;
 const HOST_NAME_OR_ADDRESS = /^(?:[\p{L}\p{N}_.-]+|[\da-f]*:[\da-f]*:[\da-f:.]+)$/iu;

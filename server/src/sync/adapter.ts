@@ -100,8 +100,6 @@ export interface ServiceClient {
   /** `ids` is never empty. */
   getArticles(ids: string[]): Promise<ServiceArticle[]>;
   listIds(set: IdSetName): Promise<IdList>;
-  /** Lists the members that `listIds` omits. It costs several requests, so most comparisons skip it. */
-  listHiddenIds?(set: IdSetName): Promise<IdList[]>;
   getMarkBatchSize(mark: Mark): number;
   /** Applies one batch, and returns the ids that the service refused permanently. */
   applyMark(mark: Mark, ids: string[]): Promise<MarkRejection[] | void>;

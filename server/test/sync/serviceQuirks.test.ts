@@ -57,36 +57,6 @@ describe('Google Reader', () => {
   });
 });
 
-describe('a feed that is hidden on FreshRSS', () => {
-  it('keeps its unread and starred articles', async () => {
-    const { user, client } = await context.createSyncedAccount('freshrss');
-    user.getFeed('Beta').isHidden = true;
-    await client.sync();
-    expectSameState(client, user);
-  });
-
-  it('keeps its stars when all of its articles are read', async () => {
-    const { user, client } = await context.createSyncedAccount('freshrss');
-    user.getFeed('Beta').isHidden = true;
-    user.setRead(user.listStarredIds(), true);
-    await client.sync();
-    expectSameState(client, user);
-  });
-
-  it('is part of a first sync', async () => {
-    const { user, client } = await context.createAccount('freshrss');
-    user.getFeed('Beta').isHidden = true;
-    await client.sync();
-    expectSameState(client, user);
-  });
-
-  it('is not searched for in a sync without changes', async () => {
-    const { user, client } = await context.createSyncedAccount('freshrss');
-    await client.compare();
-    expect(user.requests).toHaveLength(2);
-  });
-});
-
 describe('Feedbin', () => {
   it('rejects a folder name with a comma', async () => {
     const { user, client } = await context.createAccount('feedbin');

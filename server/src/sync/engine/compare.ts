@@ -5,38 +5,23 @@ import {
   type CompareResponse,
   type SetDifference,
 } from '@riffle/contract';
-import type { IdList, IdSetName, ServiceArticle, ServiceClient } from '../adapter.ts';
-import { mergeIdLists } from '../adapters/shared/paging.ts';
+import type { IdSetName, ServiceArticle, ServiceClient } from '../adapter.ts';
 import { hasErrorCode } from '../serviceErrors.ts';
 import type { Connection } from './connection.ts';
 import { normalizeArticles } from './normalize.ts';
 
-function toDifference({ ids, isComplete, truncatedFeedIds = [] }: IdList, digest: string): SetDifference {
+async function compareSet(client: ServiceClient, set: IdSetName, digest: string): Promise<SetDifference> {
+  const list = await client.listIds(set);
+  // A list is usually incomplete because it changed between two pages, so it is read once more.
+  const { ids, isComplete, truncatedFeedIds = [] } = list.isComplete ? list : await client.listIds(set);
   return { buckets: findDifferingBuckets(ids, digest), isComplete, truncatedFeedIds };
 }
 
-async function compareSet(
-  client: ServiceClient,
-  set: IdSetName,
-  digest: string,
-  isFullCheck: boolean,
-): Promise<SetDifference> {
-  const firstList = await client.listIds(set);
-  // A list is usually incomplete because it changed between two pages, so it is read once more.
-  const list = firstList.isComplete ? firstList : await client.listIds(set);
-  const difference = toDifference(list, digest);
-  const hiddenLists = isFullCheck || difference.buckets.length > 0 ? await client.listHiddenIds?.(set) : [];
-  return hiddenLists?.length ? toDifference(mergeIdLists([list, ...hiddenLists]), digest) : difference;
-}
-
-export async function compareSets(
-  { client }: Connection,
-  { unreadDigest, starredDigest, isFullCheck }: CompareRequest,
-): Promise<CompareResponse> {
-  if (client.changeFeed?.reportsEveryChange && !isFullCheck) return { unread: null, starred: null };
+export async function compareSets({ client }: Connection, request: CompareRequest): Promise<CompareResponse> {
+  if (client.changeFeed?.reportsEveryChange && !request.isFullCheck) return { unread: null, starred: null };
   const [unread, starred] = await Promise.all([
-    compareSet(client, 'unread', unreadDigest, isFullCheck),
-    compareSet(client, 'starred', starredDigest, isFullCheck),
+    compareSet(client, 'unread', request.unreadDigest),
+    compareSet(client, 'starred', request.starredDigest),
   ]);
   return { unread, starred };
 }

@@ -4,10 +4,9 @@ import { createAuthError, createFormatError } from '../../serviceErrors.ts';
 import type { ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders, identifyByUsername } from '../shared/authentication.ts';
 import { remoteId, text } from '../shared/fields.ts';
-import { mapConcurrently, memoize } from '../shared/requests.ts';
 import { ReaderApi } from './api.ts';
 import type { Dialect } from './dialects.ts';
-import { findHiddenFeedIds, listItemIds } from './itemIds.ts';
+import { listItemIds } from './itemIds.ts';
 import { getItems, listItems, markItems } from './items.ts';
 import { createEditor, getTree } from './tree.ts';
 
@@ -44,15 +43,12 @@ async function getIdentity(api: ReaderApi, secret: Secret): Promise<Identity> {
 }
 
 function createClient(api: ReaderApi, secret: Secret): ServiceClient {
-  const getHiddenFeedIds = memoize(async () => (api.dialect.hasHiddenFeeds ? findHiddenFeedIds(api) : []));
   return {
     getIdentity: () => getIdentity(api, secret),
     getTree: () => getTree(api),
     listArticles: (query, page) => listItems(api, query, page),
     getArticles: (ids) => getItems(api, ids),
     listIds: (set) => listItemIds(api, set),
-    listHiddenIds: async (set) =>
-      mapConcurrently(await getHiddenFeedIds(), (feedId) => listItemIds(api, set, feedId)),
     getMarkBatchSize: () => api.dialect.maxIdsPerMark,
     applyMark: (mark, ids) => markItems(api, mark, ids),
     editor: createEditor(api),

@@ -4,7 +4,6 @@ import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../servi
 import { memoize } from '../shared/requests.ts';
 import type { Dialect } from './dialects.ts';
 
-export const FEED_PREFIX = 'feed/';
 const FULL_WIDTH_ENTITIES: Record<string, string> = { '＆': '&amp;', '＜': '&lt;', '＞': '&gt;' };
 
 /** Responses may carry a user id in place of `-`. */

@@ -23,7 +23,7 @@ export interface Dialect extends Pick<
   hasReadStream?: boolean;
   /** The continuation is an item id, and the server discards the first row of the page that it starts. */
   dropsFirstRow?: boolean;
-  /** The items of a feed that the user has hidden are listed only in that feed's own stream. */
+  /** The user can hide a feed from the reading list, or from every list including the subscriptions. */
   hasHiddenFeeds?: boolean;
   /** Marking an old item unread is acknowledged, but has no effect. */
   ignoresOldUnreadMarks?: boolean;

@@ -19,6 +19,7 @@ import {
 } from '../shared/fields.ts';
 import { reachesSyncedArticles } from '../shared/paging.ts';
 import { normalizeStreamId, type ReaderApi } from './api.ts';
+import { listSubscriptions } from './tree.ts';
 
 const LONG_ID_PREFIX = 'tag:google.com,2005:reader/item/';
 export const READING_LIST = 'user/-/state/com.google/reading-list';
@@ -113,7 +114,11 @@ export async function listItems(
 export async function getItems(api: ReaderApi, ids: string[]): Promise<ServiceArticle[]> {
   const form = { i: ids.map((id) => toLongId(api, id)) };
   const { items } = await api.read(itemsSchema, 'stream/items/contents', {}, form);
-  return items.map((item) => toArticle(api, item));
+  const articles = items.map((item) => toArticle(api, item));
+  if (!api.dialect.hasHiddenFeeds) return articles;
+  // The starred list omits a hidden feed. Omitting its items here too tells the device that this is no unstar.
+  const feedIds = new Set((await listSubscriptions(api)).map(({ id }) => id));
+  return articles.filter(({ feedId }) => feedIds.has(feedId));
 }
 
 export async function markItems(

@@ -3,24 +3,24 @@ import { z } from 'zod';
 import type { TreeEditor } from '../../adapter.ts';
 import { createSubscribeError } from '../../serviceErrors.ts';
 import { numeric, optionalText, text } from '../shared/fields.ts';
-import { FEED_PREFIX, normalizeStreamId, type ReaderApi } from './api.ts';
+import { normalizeStreamId, type ReaderApi } from './api.ts';
 
 const LABEL_PREFIX = 'user/-/label/';
+const FEED_PREFIX = 'feed/';
 const ALREADY_SUBSCRIBED_PATTERN = /already subscribed/i;
 
 const labelId = z.string().transform(normalizeStreamId);
 const tagsSchema = z.object({ tags: z.array(z.object({ id: labelId, type: optionalText })) });
-const subscriptionsSchema = z.object({
-  subscriptions: z.array(
-    z.object({
-      id: z.string(),
-      title: text,
-      url: optionalText,
-      htmlUrl: optionalText,
-      categories: z.array(z.object({ id: labelId })),
-    }),
-  ),
+const subscriptionSchema = z.object({
+  id: z.string(),
+  title: text,
+  url: optionalText,
+  htmlUrl: optionalText,
+  categories: z.array(z.object({ id: labelId })),
+  /** FreshRSS 1.28 and later. With `feed`, the reading list omits the feed's items. */
+  'frss:priority': optionalText,
 });
+const subscriptionsSchema = z.object({ subscriptions: z.array(subscriptionSchema) });
 const quickAddSchema = z.object({ numResults: numeric, streamId: optionalText, error: optionalText });
 
 async function listFolderTagIds(api: ReaderApi): Promise<string[]> {
@@ -30,8 +30,12 @@ async function listFolderTagIds(api: ReaderApi): Promise<string[]> {
   return tags.filter(({ type }) => folderTags === 'all' || type === 'folder').map(({ id }) => id);
 }
 
+export async function listSubscriptions(api: ReaderApi): Promise<z.infer<typeof subscriptionSchema>[]> {
+  return (await api.read(subscriptionsSchema, 'subscription/list')).subscriptions;
+}
+
 async function listFeeds(api: ReaderApi): Promise<RemoteFeed[]> {
-  const { subscriptions } = await api.read(subscriptionsSchema, 'subscription/list');
+  const subscriptions = await listSubscriptions(api);
   // The Old Reader lists advertisements under another prefix.
   return subscriptions
     .filter(({ id }) => id.startsWith(FEED_PREFIX))
