@@ -1,30 +1,11 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { ValidationError } from 'yup';
-import { DatabaseConnectionError } from './database/openDatabase.ts';
-import { readServerOptions } from './environment.ts';
-import { getErrorCode } from './http/errorDetails.ts';
-import { startServer } from './startServer.ts';
+import { Worker } from 'node:worker_threads';
+// sharp requires the main thread to load it before any worker does.
+import 'sharp';
 
-const DEFAULT_WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
-
-/** A failure that the operator can fix is printed without its stack. */
-function describeStartupFailure(error: unknown): unknown {
-  if (ValidationError.isError(error)) return error.errors.join('\n');
-  if (error instanceof DatabaseConnectionError) return error.message;
-  if (getErrorCode(error) === 'EADDRINUSE') return 'The port is already in use. Set PORT to a free one.';
-  return error;
-}
-
-try {
-  const { webRoot = DEFAULT_WEB_ROOT, ...options } = readServerOptions(process.env);
-  const hasWebBuild = existsSync(join(webRoot, 'index.html'));
-  const server = await startServer({ ...options, webRoot: hasWebBuild ? webRoot : undefined });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
-  if (!hasWebBuild) console.warn(`No browser build in ${webRoot}; serving the API only.`);
-  console.log(`Riffle is listening on ${server.url}`);
-} catch (error) {
-  console.error(describeStartupFailure(error));
-  process.exitCode = 1;
-}
+// V8 sizes the main thread's heap by the host's memory, and on a large host lets garbage reach four times the
+// live data. A worker's heap is sized by its own limits.
+const server = new Worker(new URL('./server.worker.js', import.meta.url), {
+  resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 },
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.postMessage('close'));
+server.on('exit', (exitCode) => (process.exitCode = exitCode));
