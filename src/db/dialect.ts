@@ -3,36 +3,58 @@ import type { CompiledQuery, DatabaseConnection, Dialect, Driver, QueryResult } 
 import type { SqlDriver, SqlValue } from './driver';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely';
 
-/** Hands the one connection out in turn, so that no statement joins another caller's transaction. */
-function createExclusiveDriver(sqlDriver: SqlDriver): Driver {
-  const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      const { rows, changeCount } = await sqlDriver.query(sql, parameters as SqlValue[]);
-      return { rows: rows as Row[], numAffectedRows: BigInt(changeCount) };
-    },
-    streamQuery() {
-      throw new Error('SqlDriver does not support streaming queries.');
-    },
-  };
-  const waitingCallers: (() => void)[] = [];
-  let isAcquired = false;
+/** Resolves, in the order of the calls, with a function that releases the lock. */
+type AcquireLock = () => Promise<() => void>;
 
+function createLock(): AcquireLock {
+  let lastRelease = Promise.resolve();
+  return () =>
+    new Promise((grantLock) => {
+      const previousRelease = lastRelease;
+      lastRelease = new Promise((releaseLock) => void previousRelease.then(() => grantLock(releaseLock)));
+    });
+}
+
+/** One caller's use of the shared connection. A transaction holds the lock, so no other statement joins it. */
+class SharedConnection implements DatabaseConnection {
+  private releaseTransactionLock: (() => void) | null = null;
+
+  constructor(
+    private readonly driver: SqlDriver,
+    private readonly acquireLock: AcquireLock,
+  ) {}
+
+  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    const releaseLock = this.releaseTransactionLock ? null : await this.acquireLock();
+    const result = this.driver.query(sql, parameters as SqlValue[]);
+    // The driver keeps the order, so a screen's other queries need not wait for this one's reply.
+    releaseLock?.();
+    const { rows, changeCount } = await result;
+    return { rows: rows as Row[], numAffectedRows: BigInt(changeCount) };
+  }
+
+  streamQuery(): never {
+    throw new Error('SqlDriver does not support streaming queries.');
+  }
+
+  async beginTransaction(): Promise<void> {
+    this.releaseTransactionLock = await this.acquireLock();
+    await this.driver.query('begin', []);
+  }
+
+  releaseLock(): void {
+    this.releaseTransactionLock?.();
+  }
+}
+
+function createSharedDriver(sqlDriver: SqlDriver): Driver {
+  const acquireLock = createLock();
   return {
     async init() {},
     async destroy() {},
-    async acquireConnection() {
-      if (isAcquired) await new Promise<void>((resolve) => waitingCallers.push(resolve));
-      isAcquired = true;
-      return connection;
-    },
-    async releaseConnection() {
-      const resumeNextCaller = waitingCallers.shift();
-      if (resumeNextCaller) resumeNextCaller();
-      else isAcquired = false;
-    },
-    async beginTransaction() {
-      await sqlDriver.query('begin', []);
-    },
+    acquireConnection: async () => new SharedConnection(sqlDriver, acquireLock),
+    releaseConnection: async (connection: SharedConnection) => connection.releaseLock(),
+    beginTransaction: (connection: SharedConnection) => connection.beginTransaction(),
     async commitTransaction() {
       await sqlDriver.query('commit', []);
     },
@@ -47,7 +69,7 @@ function createExclusiveDriver(sqlDriver: SqlDriver): Driver {
 
 export function createDialect(sqlDriver: SqlDriver): Dialect {
   return {
-    createDriver: () => createExclusiveDriver(sqlDriver),
+    createDriver: () => createSharedDriver(sqlDriver),
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (database) => new SqliteIntrospector(database),

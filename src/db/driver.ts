@@ -6,7 +6,7 @@ export interface SqlResult {
   changeCount: number;
 }
 
-/** One SQLite connection. */
+/** One SQLite connection. It runs statements one at a time, in the order of the calls. */
 export interface SqlDriver {
   query(sql: string, parameters: readonly SqlValue[]): Promise<SqlResult>;
 }

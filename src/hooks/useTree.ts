@@ -1,6 +1,5 @@
 import { listFeeds } from '@/db/feeds';
 import { listFolders } from '@/db/folders';
-import { runInTransaction } from '@/db/sqlHelpers';
 import type { Tree } from '@/domain/tree';
 import { useLibraryQuery } from './useLibraryQuery';
 
@@ -9,7 +8,9 @@ export function useTree(): Tree | undefined {
   return useLibraryQuery({
     queryKey: ['tree'],
     topics: ['tree'],
-    read: (db) =>
-      runInTransaction(db, async (tx) => ({ folders: await listFolders(tx), feeds: await listFeeds(tx) })),
+    async read(db) {
+      const [folders, feeds] = await Promise.all([listFolders(db), listFeeds(db)]);
+      return { folders, feeds };
+    },
   }).data;
 }
