@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { Platform, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Platform, type GestureResponderEvent } from 'react-native';
 import type { ArticleAction } from '@/domain/articleActions';
+import type { PressableProps } from '../primitives/Pressable';
 import { useLongPress } from '../primitives/useLongPress';
 import { closeSwipeRow } from '../swipe/swipeStore';
 
@@ -11,7 +12,7 @@ const PRESS_FEEDBACK_DELAY_MS = 60;
 const FORCE_THRESHOLD = 0.7;
 
 /** A tap opens the article; a force press or a long press previews it. */
-export function useRowPress(runAction: (action: ArticleAction) => void): Omit<PressableProps, 'style'> {
+export function useRowPress(runAction: (action: ArticleAction) => void): Partial<PressableProps> {
   const wasForced = useRef(false);
 
   function finishPress(action: ArticleAction): void {

@@ -47,8 +47,8 @@ export function Button({
     <Pressable
       {...props}
       aria-busy={loading}
-      onPress={(event) => {
-        if (!loading) onPress?.(event);
+      onPress={() => {
+        if (!loading) onPress?.();
       }}
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
     >

@@ -1,4 +1,13 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   Platform,
   Pressable as NativePressable,
@@ -10,10 +19,11 @@ import {
 } from 'react-native';
 import { focusView } from '@/services/focus';
 import { SIZE, useTheme } from '@/theme';
+import { SheetCursorContext } from './sheets/sheetCursor';
 
 export interface PressableProps extends Omit<
   NativePressableProps,
-  'style' | 'accessibilityLabel' | 'aria-label'
+  'style' | 'accessibilityLabel' | 'aria-label' | 'onPress'
 > {
   /** What a screen reader says. */
   label: string;
@@ -23,6 +33,7 @@ export interface PressableProps extends Omit<
   /** The state of a switch, radio button or checkbox. */
   checked?: boolean;
   autoFocus?: boolean;
+  onPress?(): void;
   style?: StyleProp<ViewStyle>;
   /** Replaces the default dimming. */
   pressedStyle?: StyleProp<ViewStyle>;
@@ -54,6 +65,18 @@ export function Pressable({
   useEffect(() => {
     if (autoFocus && viewRef.current) focusView(viewRef.current);
   }, [autoFocus]);
+
+  const sheetCursor = useContext(SheetCursorContext);
+  const handleKeyPress = useEffectEvent(() => props.onPress?.());
+  useEffect(() => {
+    if (!viewRef.current || props.disabled) return;
+    return sheetCursor?.addControl({
+      view: viewRef.current,
+      isInitial: autoFocus,
+      press: () => handleKeyPress(),
+      setHighlighted: setHasFocusRing,
+    });
+  }, [sheetCursor, autoFocus, props.disabled]);
 
   return (
     <NativePressable

@@ -19,7 +19,11 @@ export function SheetCommandLayer({ isActive, commands, children }: SheetCommand
   const layerId = useId();
 
   useLayoutEffect(() => (isActive ? pushCommandLayer(layerId) : undefined), [isActive, layerId]);
-  useLayoutEffect(() => requestKeyCapture, []);
+  // Presenting a modal and dismissing it can each take focus from the native key listener.
+  useLayoutEffect(() => {
+    requestKeyCapture();
+    return requestKeyCapture;
+  }, []);
 
   return (
     <CommandLayerContext value={layerId}>

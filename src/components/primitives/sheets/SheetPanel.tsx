@@ -1,6 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { ToastHost } from '../toast/ToastHost';
 import { SheetCommandLayer } from './SheetCommandLayer';
+import { SheetCursor, SheetCursorContext } from './sheetCursor';
 import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetContentProps {
@@ -50,9 +51,10 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isOpen, onClose);
+  const [cursor] = useState(() => (Platform.OS === 'web' ? null : new SheetCursor()));
 
   return (
-    <SheetCommandLayer isActive={isOpen} commands={{ back: onClose, ...commands }}>
+    <SheetCommandLayer isActive={isOpen} commands={{ back: onClose, ...cursor?.commands, ...commands }}>
       <View
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
@@ -82,43 +84,47 @@ export function SheetPanel({
             ]}
           >
             <Freeze isFrozen={!isOpen}>
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false}>
-                  <View style={[styles.handle, { backgroundColor: colors.border }]} />
-                  <View style={styles.header}>
-                    <View style={styles.titles}>
-                      <Text role="heading" variant="sheetTitle" numberOfLines={3}>
-                        {title}
-                      </Text>
-                      {subtitle ? (
-                        <Text color="muted" numberOfLines={2}>
-                          {subtitle}
+              <SheetCursorContext value={cursor}>
+                <GestureDetector gesture={dragGesture}>
+                  <View collapsable={false}>
+                    <View style={[styles.handle, { backgroundColor: colors.border }]} />
+                    <View style={styles.header}>
+                      <View style={styles.titles}>
+                        <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+                          {title}
                         </Text>
-                      ) : null}
+                        {subtitle ? (
+                          <Text color="muted" numberOfLines={2}>
+                            {subtitle}
+                          </Text>
+                        ) : null}
+                      </View>
+                      <IconButton
+                        icon="close"
+                        variant="plain"
+                        color="muted"
+                        label={t('close')}
+                        onPress={() => onClose()}
+                        testID="button-close-sheet"
+                      />
                     </View>
-                    <IconButton
-                      icon="close"
-                      variant="plain"
-                      color="muted"
-                      label={t('close')}
-                      onPress={() => onClose()}
-                      testID="button-close-sheet"
-                    />
                   </View>
-                </View>
-              </GestureDetector>
-              {scrollable ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={[styles.content, styles.shrinkable]}>{children}</View>
-              )}
-              {footer && <View style={styles.footer}>{footer}</View>}
+                </GestureDetector>
+                {scrollable ? (
+                  <ScrollView
+                    ref={cursor?.scrollViewRef}
+                    keyboardShouldPersistTaps="handled"
+                    alwaysBounceVertical={false}
+                  >
+                    <View ref={cursor?.contentRef} style={styles.content}>
+                      {children}
+                    </View>
+                  </ScrollView>
+                ) : (
+                  <View style={[styles.content, styles.shrinkable]}>{children}</View>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+              </SheetCursorContext>
             </Freeze>
           </Animated.View>
         </KeyboardAvoidingView>
