@@ -1,3 +1,4 @@
+import { expectLabelledControls } from './support/accessibilityTree';
 import { addLocalAccount, openSubscribeLink } from './support/accountFlows';
 import { expect, relaunch, test } from './support/fixtures';
 import { scrollByTouch, swipeRight } from './support/gestures';
@@ -8,6 +9,7 @@ import {
   getArticleRows,
   HOUR_MS,
   openSeededList,
+  seedLibrary,
 } from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
 import {
@@ -190,4 +192,26 @@ test('check 11: after a force-quit the same article opens at the same offset', a
   await expectArticle(page, 'Second');
   await expect(getArticleContent(page).locator('img')).toHaveJSProperty('complete', true);
   await expect.poll(() => readScrollOffset(page)).toBe(offset);
+});
+
+test('check 12: from Sources to sharing an article, every control has a name and a role', async ({
+  page,
+  backend,
+}) => {
+  await seedLibrary(page, backend, [
+    { title: 'News', folders: ['Daily'], articles: buildArticles('Story', 3) },
+  ]);
+  await expectLabelledControls(page, /^button: News, 3 unread/);
+
+  await page.getByRole('button', { name: /^News, 3 unread/ }).tap();
+  await expectLabelledControls(page, /^button: Story 1, Unread/);
+
+  await page.getByRole('button', { name: /^Story 1,/ }).tap();
+  await expectLabelledControls(page, /^button: Share$/);
+
+  await getButton(page, 'Share').tap();
+  await expectLabelledControls(page, /^button: Copy URL$/);
+
+  await getButton(page, 'Copy URL').tap();
+  await expect(page.getByRole('log')).toContainText('Link copied');
 });

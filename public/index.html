@@ -43,14 +43,16 @@
         clip-path: inset(50%);
       }
       /* Two inset rings stay visible on any fill, and inside clipped groups. */
-      :focus-visible:not(input, textarea) {
+      :focus-visible:not(input, textarea, [role='main'], [role='heading']) {
         outline: 2px solid var(--focus-color);
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--page-color);
       }
-      /* A text field shows focus with its container's border. */
+      /* A text field shows focus with its container's border. A screen or its heading is not a control. */
       input,
-      textarea {
+      textarea,
+      [role='main'],
+      [role='heading'] {
         outline: none;
       }
     </style>

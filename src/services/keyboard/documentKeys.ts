@@ -1,8 +1,8 @@
 import { findCommand, isMovementCommand, type CommandId } from '@/domain/commands';
 import { findCommandHandler } from './commandRegistry';
+import { DIALOG_SELECTOR } from './screenFocus';
 
 const TEXT_FIELD_SELECTOR = 'input, textarea, select, [contenteditable="true"]';
-const DIALOG_SELECTOR = '[role="dialog"]';
 /** react-native-web activates these roles with Enter, but not with Space. */
 const TOGGLE_SELECTOR = '[role="switch"], [role="checkbox"], [role="radio"], [role="tab"], [role="menuitem"]';
 const CONTROL_SELECTOR = `button, a[href], summary, [role="button"], ${TOGGLE_SELECTOR}`;
@@ -31,7 +31,8 @@ function runCommand(id: CommandId, event: KeyboardEvent, target: HTMLElement): v
   if (handler) {
     event.preventDefault();
     // After the selection moves, Enter must open it instead of pressing the control that had focus.
-    if (isMovementCommand(id) && !target.closest(DIALOG_SELECTOR)) target.blur();
+    if (isMovementCommand(id) && target.matches(CONTROL_SELECTOR) && !target.closest(DIALOG_SELECTOR))
+      target.blur();
     handler();
   } else if (focusStep) {
     event.preventDefault();
