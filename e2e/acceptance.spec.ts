@@ -1,4 +1,4 @@
-import { expectLabelledControls } from './support/accessibilityTree';
+import { expectLabelledControls, recordAnnouncements } from './support/accessibilityTree';
 import { addLocalAccount, openSubscribeLink } from './support/accountFlows';
 import { expect, relaunch, test } from './support/fixtures';
 import { scrollByTouch, swipeRight } from './support/gestures';
@@ -212,6 +212,8 @@ test('check 12: from Sources to sharing an article, every control has a name and
   await getButton(page, 'Share').tap();
   await expectLabelledControls(page, /^button: Copy URL$/);
 
+  await page.context().grantPermissions(['clipboard-write']);
+  const announcements = await recordAnnouncements(page);
   await getButton(page, 'Copy URL').tap();
-  await expect(page.getByRole('log')).toContainText('Link copied');
+  await expect.poll(() => announcements).toContain('Link copied');
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { listVisibleTitles, seedLibrary } from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
+import { expectAccessibleInBothSchemes } from './support/readerFlows';
 
 function buildLinkingArticle(title: string, ...urls: string[]) {
   return { title, contentHtml: urls.map((url) => `<a href="${url}">link</a>`).join(' ') };
@@ -50,23 +51,22 @@ test.describe('with premium', () => {
     await page.getByRole('button', { name: 'Actions for atlas.example' }).tap();
     await page.getByRole('button', { name: 'Block this site' }).tap();
     await expect(getHotLinkRows(page)).toHaveText([/tides\.example/]);
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
 
     await page.getByRole('button', { name: 'Blocked sites' }).tap();
     await page.getByRole('button', { name: 'Unblock atlas.example' }).tap();
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
     await page.getByRole('button', { name: 'Back' }).tap();
 
     await expect(getHotLinkRows(page)).toHaveCount(2);
   });
 
   test('the block list refuses text that names no site, and takes a pasted address', async ({ page }) => {
-    await page.emulateMedia({ colorScheme: 'dark' });
     await page.getByRole('button', { name: 'Blocked sites' }).tap();
     await page.getByLabel('Site to block').fill('not a site');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('main').getByText('Enter a site, such as example.com.')).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
 
     await page.getByLabel('Site to block').fill(' https://WWW.Tides.example/1 ');
     await page.getByRole('button', { name: 'Block', exact: true }).tap();
@@ -74,7 +74,7 @@ test.describe('with premium', () => {
     await page.getByRole('button', { name: 'Back' }).tap();
 
     await expect(getHotLinkRows(page)).toHaveText([/atlas\.example/]);
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
   });
 
   test('after expiry the ranking still shows, and blocking opens Premium', async ({ page }) => {

@@ -1,5 +1,6 @@
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { getArticleRow, listVisibleTitles, openSeededList } from './support/listFlows';
+import { expectAccessibleInBothSchemes } from './support/readerFlows';
 
 const ARTICLES = [
   { title: 'Coffee', contentHtml: '<p>A new CAFÉ makes jam.</p>' },
@@ -19,7 +20,7 @@ test('typing filters the list, keeps the focus, and fires no shortcut', async ({
   await expect(page.getByRole('searchbox')).toHaveValue('cafe makes jam');
   await expect(page.getByRole('searchbox')).toBeFocused();
   await expect(getArticleRow(page, 'Coffee')).toHaveAccessibleName(/, Unread, News/);
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
 });
 
 test('symbols and Japanese are plain search text, and Cancel brings the list back', async ({

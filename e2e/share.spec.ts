@@ -81,6 +81,8 @@ test('Settings → Email names each fault, and saves only a server that accepts 
   );
 
   await getButton(page, 'Remove server').click();
+  await expect(page.getByTestId('button-confirm')).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
   await page.getByTestId('button-confirm').click();
   await expect(screen.getByText(/open in your mail app/)).toBeVisible();
 });

@@ -27,3 +27,11 @@ export async function expectLabelledControls(page: Page, expectedControl: RegExp
   const controls = await listControls(page);
   expect(controls.filter((control) => !LABELLED_CONTROL.test(control))).toEqual([]);
 }
+
+/** Returns a live list of the messages that the running app asks a screen reader to speak. */
+export async function recordAnnouncements(page: Page) {
+  const messages: string[] = [];
+  await page.exposeFunction('recordAnnouncement', (message: string) => messages.push(message));
+  await page.evaluate('void (document.ariaNotify = recordAnnouncement)');
+  return messages;
+}
