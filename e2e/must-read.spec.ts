@@ -120,7 +120,7 @@ test('the manage screen searches, changes several feeds at once, and says why ea
   await openMustRead(page);
   await page.getByRole('button', { name: 'Choose feeds' }).click();
   await expect(getEntry(page, 'Blog')).toContainText('Added by you · Local');
-  await expect(getEntry(page, 'Chips')).toContainText('In through the folder Tech · FreshRSS');
+  await expect(getEntry(page, 'Chips')).toContainText('Included with the folder Tech · FreshRSS');
 
   await getEntry(page, 'Blog').click();
   await getEntry(page, 'Chips').click();

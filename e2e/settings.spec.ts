@@ -99,7 +99,7 @@ test.describe('backend address', () => {
 
   async function saveAddress(page: Page, address: string) {
     await page.goto('/settings');
-    await getButton(page, 'Backend address').click();
+    await getButton(page, 'Riffle server').click();
     await page.getByRole('textbox', { name: 'Address' }).fill(address);
     await getButton(page, 'Save').click();
   }
@@ -109,18 +109,18 @@ test.describe('backend address', () => {
 
     await getButton(page, 'Check connection').click();
 
-    await expect(page.getByRole('main')).toContainText('This is a working Riffle backend');
+    await expect(page.getByRole('main')).toContainText('This is a working Riffle server');
   });
 
   test('a working address is normalised, saved and can be reset', async ({ page, backend }) => {
     await page.route(`${OTHER_BACKEND}/health`, (route) => route.fulfill({ json: { status: 'ok' } }));
     await saveAddress(page, ' Riffle.example/base/ ');
 
-    await getButton(page, `Backend address, ${OTHER_BACKEND}`).click();
+    await getButton(page, `Riffle server, ${OTHER_BACKEND}`).click();
     await getButton(page, 'Use the default address').click();
     await getButton(page, 'Save').click();
 
-    await expect(getButton(page, `Backend address, ${backend.url}`)).toBeVisible();
+    await expect(getButton(page, `Riffle server, ${backend.url}`)).toBeVisible();
   });
 
   test('a malformed address is refused', async ({ page }) => {
@@ -131,7 +131,7 @@ test.describe('backend address', () => {
 
   for (const [name, response, message] of [
     ['a dead host', null, "Couldn't reach this address"],
-    ['another site', { body: '<h1>Welcome</h1>' }, "isn't a Riffle backend"],
+    ['another site', { body: '<h1>Welcome</h1>' }, "isn't a Riffle server"],
     ['a failing backend', { status: 500 }, 'answered with an error'],
   ] as const) {
     test(`${name} is refused with its cause`, async ({ page }) => {
@@ -246,7 +246,7 @@ test('About shows the version and links to the privacy policy', async ({ page })
 
   await getButton(page, 'Privacy policy').click();
 
-  await expect(page.getByRole('heading', { name: 'What the backend stores' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'What the Riffle server stores' })).toBeVisible();
 });
 
 test('an unknown link offers a way back to the tabs', async ({ page }) => {

@@ -11,6 +11,7 @@ import {
   scrollToArticle,
   seedLibrary,
 } from './support/listFlows';
+import { expectAccessibleInBothSchemes } from './support/readerFlows';
 
 async function enableMarkOnScroll(page: Page) {
   await page.getByTestId('tab-settings').tap();
@@ -86,9 +87,9 @@ test('the history undoes a mark after a sync and a relaunch, and the list fills 
 
   await page.getByTestId('button-list-options').tap();
   await page.getByRole('button', { name: 'Undo history' }).tap();
-  await page.getByRole('button', { name: 'Undo: 3 articles in All Articles' }).tap();
+  await page.getByRole('button', { name: 'Undo: Marked 3 in All Articles' }).tap();
   await expect(page.getByText('Undone')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
   await page.getByRole('button', { name: 'Back' }).tap();
 
   await expect.poll(() => listVisibleTitles(page)).toEqual(['Story 1', 'Story 2', 'Story 3']);

@@ -30,6 +30,7 @@
         overscroll-behavior: none;
         background: var(--page-color);
         -webkit-font-smoothing: antialiased;
+        font-synthesis: style;
       }
       #root {
         display: flex;

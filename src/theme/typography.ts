@@ -51,6 +51,8 @@ const PLATFORM_FAMILIES = Platform.select<Record<Exclude<FontId, 'inter'>, strin
 export function getFontStyle(fontId: FontId, weight: FontWeight): TextStyle {
   const { interFamily, fontWeight } = WEIGHTS[weight];
   if (fontId !== 'inter') return { fontFamily: PLATFORM_FAMILIES[fontId], fontWeight };
+  // The weight is for scripts that Inter lacks; index.html turns synthetic bold off.
+  if (Platform.OS === 'web') return { fontFamily: `${interFamily}, ${SYSTEM_FONT_STACK}`, fontWeight };
   // Each Inter weight is its own family, so a `fontWeight` would add synthetic bold.
-  return { fontFamily: Platform.OS === 'web' ? `${interFamily}, ${SYSTEM_FONT_STACK}` : interFamily };
+  return { fontFamily: interFamily };
 }

@@ -19,7 +19,7 @@ test('with the switch off, the toast counts the Must Read articles and offers to
 
   await pressButton('All articles, 5');
   await screen.findByText('Marked 5, 2 of them Must Read');
-  await pressButton('Keep those');
+  await pressButton('Keep those unread');
 
   await screen.findByText('Kept 2 Must Read unread');
   expect(await device.listTitles()).toEqual(['Vital 1', 'Vital 2']);

@@ -20,6 +20,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncProgress } from '@/hooks/useSyncProgress';
 import { useTree } from '@/hooks/useTree';
+import { getServiceName } from '@/locales/accountName';
 import { describeSummary } from '@/locales/describeChanges';
 import { describeFailure } from '@/locales/describeError';
 import { formatAge, formatNumber } from '@/locales/format';
@@ -77,7 +78,9 @@ function AccountRows({ account }: { account: Account }): ReactNode {
   const hasPendingChanges = queue.itemCount > 0;
 
   return (
-    <RowGroup>
+    <RowGroup
+      footer={isSynced ? t('details.credit', { service: getServiceName(account.service) }) : undefined}
+    >
       <ValueRow
         icon="time"
         label={t('details.lastSync')}

@@ -36,13 +36,17 @@ function SignInErrorNotice({ service, account, error }: SignInScreenProps & { er
 
 export function SignInScreen({ service, account }: SignInScreenProps): ReactNode {
   const { t } = useTranslation('accounts');
-  const { name, credentialFields, oauth } = SERVICES[service];
+  const { name, credentialFields, defaultServerUrl, oauth } = SERVICES[service];
   const form = useSignInForm(service, account);
   const availability = useServiceAvailability().data?.get(service);
   const hasOAuth = oauth !== undefined && availability?.oauthAvailable !== false;
+  const serverFields = credentialFields.filter((field) => field === 'serverUrl');
+  const loginFields = credentialFields.filter((field) => field !== 'serverUrl');
+  // Most users leave an optional server empty, so its field comes last.
+  const orderedFields = defaultServerUrl ? [...loginFields, ...serverFields] : credentialFields;
   // Both sign-in methods need the server, so its field precedes the OAuth button.
-  const oauthFields = hasOAuth ? credentialFields.filter((field) => field === 'serverUrl') : [];
-  const remainingFields = credentialFields.filter((field) => !hasOAuth || field !== 'serverUrl');
+  const oauthFields = hasOAuth ? serverFields : [];
+  const remainingFields = hasOAuth ? loginFields : orderedFields;
   const inputProps = { service, form, isServerFixed: account !== undefined };
 
   return (

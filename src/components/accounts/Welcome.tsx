@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { useAddLocalAccount } from '@/hooks/useAccountActions';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { SPACE } from '@/theme';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
@@ -12,9 +13,10 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 export function Welcome(): ReactNode {
   const { t } = useTranslation('accounts');
   const addLocalAccount = useAddLocalAccount(() => router.navigate('/'));
+  const { isShort } = useWindowClass();
   return (
     <View style={styles.container}>
-      <WelcomeIllustration />
+      {!isShort && <WelcomeIllustration />}
       <View style={styles.group}>
         <Text role="heading" variant="sheetTitle" align="center">
           {t('welcome.title')}

@@ -50,7 +50,7 @@ export const HotLinkRow = memo(function HotLinkRow({
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {domain}
           </Text>
           <Text variant="label" color="accentText">

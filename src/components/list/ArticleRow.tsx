@@ -36,7 +36,7 @@ export const ArticleRow = memo(function ArticleRow({
   onAction,
 }: ArticleRowProps): ReactNode {
   const { colors } = useTheme();
-  const { rowRef, isHighlighted, adoptCursor } = useRowCursor(list, article.id);
+  const { rowRef, isHighlighted, isTabStop, adoptCursor } = useRowCursor(list, article.id);
   const runAction = (action: ArticleAction): void => onAction(action, article);
   const pressProps = useRowPress(runAction);
   const isCard = layout === 'full';
@@ -64,6 +64,7 @@ export const ArticleRow = memo(function ArticleRow({
             }
             onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName as ArticleAction)}
             onFocus={adoptCursor}
+            tabIndex={IS_WEB && !isTabStop ? -1 : undefined}
             testID={`article-row-${article.id}`}
             pressedStyle={{ backgroundColor: colors.accentTint }}
             style={[

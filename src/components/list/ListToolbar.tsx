@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ARTICLE_FILTERS } from '@/domain/listView';
 import type { ArticleListModel } from '@/hooks/list/useArticleList';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { getWordingContext } from '@/locales/articleText';
 import { RADIUS, SPACE, useTheme } from '@/theme';
+import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
 import { SegmentedControl } from '../primitives/SegmentedControl';
 
@@ -30,6 +32,15 @@ export function ListToolbar({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAtBottom = position === 'bottom';
+  const { isNarrow } = useWindowClass();
+  const hasButtonRow = isNarrow && !isAtBottom;
+  const showsMarkLabel = hasButtonRow || (isAtBottom && !isNarrow);
+  const markAction = {
+    icon: isReadLater ? 'archive' : 'checkmark-done',
+    label: t('markRead', getWordingContext(isReadLater)),
+    onPress: onMarkRead,
+    testID: 'button-mark-read',
+  } as const;
   return (
     <View
       style={[
@@ -51,17 +62,18 @@ export function ListToolbar({
         onChange={(filter) => model.setPreferences({ filter })}
         style={styles.filter}
       />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
         {children}
-        <IconButton
-          variant="plain"
-          icon={isReadLater ? 'archive' : 'checkmark-done'}
-          color="accentText"
-          label={t('markRead', getWordingContext(isReadLater))}
-          onPress={onMarkRead}
-          testID="button-mark-read"
-          style={[styles.markButton, isAtBottom && styles.wide, { backgroundColor: colors.accentTint }]}
-        />
+        {showsMarkLabel ? (
+          <Button {...markAction} variant="secondary" size="small" style={styles.labelledMarkButton} />
+        ) : (
+          <IconButton
+            {...markAction}
+            variant="plain"
+            color="accentText"
+            style={[styles.markButton, isAtBottom && styles.wide, { backgroundColor: colors.accentTint }]}
+          />
+        )}
       </View>
     </View>
   );
@@ -72,13 +84,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: SPACE.xs,
+    columnGap: SPACE.xs,
+    rowGap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,
     paddingBottom: SPACE.md,
   },
-  bottom: { gap: SPACE.md, paddingTop: 10, borderTopWidth: 1 },
+  bottom: { columnGap: SPACE.sm, paddingTop: 10, borderTopWidth: 1 },
   filter: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row' },
+  buttonRow: { width: '100%', gap: SPACE.xs },
+  labelledMarkButton: { flexGrow: 1, paddingHorizontal: SPACE.md },
   markButton: { borderRadius: RADIUS.input },
   wide: { minWidth: 64 },
 });

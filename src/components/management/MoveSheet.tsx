@@ -34,7 +34,8 @@ export function MoveSheet({
     <FormSheet
       {...props}
       testID="move-sheet"
-      title={t('move.title', { name: getRowName(row) })}
+      title={t(`move.${row.kind}`)}
+      subtitle={getRowName(row)}
       isDirty={destination.kind === 'new' && destination.name.trim() !== ''}
       footer={
         <>

@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderWidth: 1,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: 0 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

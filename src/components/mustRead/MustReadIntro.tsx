@@ -89,5 +89,5 @@ export function MustReadIntro(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  choices: { alignSelf: 'stretch', gap: SPACE.md },
+  choices: { width: '100%', maxWidth: 400, gap: SPACE.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { SPACE, type Tone } from '@/theme';
 import { Button, type ButtonAction } from './Button';
 import type { IconName } from './Icon';
@@ -26,9 +27,10 @@ export function EmptyState({
   children,
   testID,
 }: EmptyStateProps): ReactNode {
+  const { isShort } = useWindowClass();
   return (
     <View testID={testID} style={styles.container}>
-      <IconDisc name={icon} tone={tone} size={76} />
+      {!isShort && <IconDisc name={icon} tone={tone} size={76} />}
       <View style={styles.texts}>
         <Text role="heading" variant="section" align="center">
           {title}

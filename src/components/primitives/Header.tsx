@@ -6,6 +6,9 @@ import { SPACE } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** A longer title above a subtitle is set smaller, since it has only one line. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -25,6 +28,7 @@ export function Header({
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const isTab = variant === 'tab';
+  const stackTitleVariant = subtitle && title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'sheetTitle';
   return (
     <View style={styles.header}>
       {!isTab && (
@@ -37,7 +41,11 @@ export function Header({
         />
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant={isTab ? 'screenTitle' : 'sheetTitle'} numberOfLines={subtitle ? 1 : 2}>
+        <Text
+          role="heading"
+          variant={isTab ? 'screenTitle' : stackTitleVariant}
+          numberOfLines={subtitle ? 1 : 2}
+        >
           {title}
         </Text>
         {subtitle ? (

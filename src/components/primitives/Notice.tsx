@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
+    flexBasis: 200,
     flexDirection: 'row',
     gap: SPACE.sm,
     padding: SPACE.md,

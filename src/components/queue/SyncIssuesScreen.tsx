@@ -80,7 +80,7 @@ export function SyncIssuesScreen(): ReactNode {
       )}
       <RowGroup>
         <LinkRow
-          icon="arrow-undo"
+          icon="refresh-circle"
           label={t('reset.title')}
           hint={t('reset.linkHint')}
           onPress={() => router.navigate('/debug/reset-pending')}

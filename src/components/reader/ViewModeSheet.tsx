@@ -15,6 +15,7 @@ const MODE_ICONS: Record<ViewMode, IconName> = {
 
 interface ViewModeSheetProps {
   feedId: number;
+  subtitle?: string;
   visible: boolean;
   onClose(): void;
 }

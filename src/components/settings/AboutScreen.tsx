@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/theme';
+import { APP_ICON_IMAGES } from '@/theme/appIconImages';
 import { Header } from '../primitives/Header';
-import { IconDisc } from '../primitives/IconDisc';
 import { RowGroup } from '../primitives/RowGroup';
 import { ValueRow } from '../primitives/Rows';
 import { ScrollScreen } from '../primitives/Screen';
@@ -16,7 +17,7 @@ export function AboutScreen(): ReactNode {
   return (
     <ScrollScreen testID="about-screen" header={<Header title={t('about.title')} />}>
       <View style={styles.identity}>
-        <IconDisc name="albums" size={76} />
+        <Image source={APP_ICON_IMAGES.default} accessibilityLabel="" style={styles.icon} />
         <Text variant="screenTitle">{t('about.name')}</Text>
         <Text color="muted" align="center">
           {t('about.tagline')}
@@ -32,4 +33,5 @@ export function AboutScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: SPACE.sm, padding: SPACE.lg },
+  icon: { width: 76, height: 76 },
 });

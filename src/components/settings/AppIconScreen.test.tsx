@@ -47,7 +47,7 @@ test('a refused change shows an error and keeps the selection', async () => {
 
   await chooseIcon('Midnight');
 
-  expect(await screen.findByText(/^Couldn’t change the icon/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn't change the icon/)).toBeOnTheScreen();
   expect(await screen.findByRole('radio', { name: 'Violet', checked: true })).toBeOnTheScreen();
 });
 

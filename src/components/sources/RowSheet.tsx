@@ -26,6 +26,6 @@ export function RowSheet({
     case 'remove':
       return <RemoveSheet {...props} row={request.row} />;
     case 'viewMode':
-      return <ViewModeSheet {...props} feedId={request.row.feed.id} />;
+      return <ViewModeSheet {...props} feedId={request.row.feed.id} subtitle={request.row.feed.title} />;
   }
 }

@@ -47,7 +47,7 @@ describe('screen reader', () => {
     expect(screen.queryByLabelText('Actions for Wire')).toBeNull();
     expect(row.props.accessibilityActions.map(({ label }: { label: string }) => label)).toEqual([
       'Mark all read',
-      'Mark read…',
+      'Mark read by age',
       'Add to Must Read',
       'Rename, Premium',
       'Move, Premium',
@@ -143,7 +143,7 @@ test('a folder created in unread mode is shown', async () => {
   await submitName('Folder name', 'Art');
 
   expect(await findControl('Art, 0 unread, folder')).toBeTruthy();
-  expect(announce).toHaveBeenCalledWith('Created Art, local only until it holds a feed.');
+  expect(announce).toHaveBeenCalledWith('Created “Art”, local only until it holds a feed.');
 });
 
 test('the keyboard selection moves on when its row is marked read and hidden', async () => {

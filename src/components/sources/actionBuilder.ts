@@ -74,7 +74,7 @@ export function createActionBuilder({
   function buildMustReadAction(name: string, { isMustRead, targets }: Membership): RowAction {
     return {
       label: t(isMustRead ? 'mustRead:remove' : 'mustRead:add'),
-      title: t('actions.short.mustRead'),
+      title: t('mustRead:title'),
       icon: isMustRead ? 'flash-off' : 'flash',
       command: 'toggleMustRead',
       onPress: () => changeMembership({ targets, name, isMustRead: !isMustRead }),

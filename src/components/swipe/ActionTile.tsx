@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { playHaptic } from '@/services/haptics';
-import { SPACE, TONES, useTheme, type Tone } from '@/theme';
+import { RADIUS, SPACE, TONES, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -16,6 +16,12 @@ export interface TileAction {
   testID?: string;
 }
 
+interface ActionTileProps extends TileAction {
+  /** Tints only the icon, so that many fit in a short row. */
+  isCompact?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
 /** A tinted button with its icon above its title. */
 export function ActionTile({
   label,
@@ -24,21 +30,26 @@ export function ActionTile({
   tone = 'accent',
   onPress,
   testID,
+  isCompact = false,
   style,
-}: TileAction & { style: StyleProp<ViewStyle> }): ReactNode {
+}: ActionTileProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  // The neutral tint is too close to the page colour for a small shape.
+  const tintStyle = { backgroundColor: colors[isCompact && tone === 'neutral' ? 'border' : background] };
   return (
     <Pressable
       label={label}
       testID={testID}
-      style={[styles.tile, { backgroundColor: colors[background] }, style]}
+      style={[styles.tile, !isCompact && tintStyle, style]}
       onPress={() => {
         playHaptic('selection');
         onPress();
       }}
     >
-      <Icon name={icon} color={foreground} />
+      <View style={isCompact && [styles.pill, tintStyle]}>
+        <Icon name={icon} size={isCompact ? 16 : undefined} color={foreground} />
+      </View>
       <Text variant="badge" color={foreground} align="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
@@ -48,4 +59,5 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
+  pill: { width: 38, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 });

@@ -7,6 +7,8 @@ import { ActionTile, type TileAction } from './ActionTile';
 import { closeSwipeRow } from './swipeStore';
 import { useSwipeGesture } from './useSwipeGesture';
 
+const ACTION_WIDTH = 72;
+
 export type SwipeAction = TileAction;
 
 interface SwipeRowProps {
@@ -23,20 +25,29 @@ interface SwipeRowProps {
 /** Reveals `actions` on a right-swipe. Callers also offer them in a menu and as screen reader actions. */
 export function SwipeRow({ id, actions, radius = 0, children }: SwipeRowProps): ReactNode {
   const { gesture, contentStyle, isActive, areActionsVisible, measureActions } = useSwipeGesture(id);
+  const visibleActions = areActionsVisible && (typeof actions === 'function' ? actions() : actions);
+  const isCompact = radius === 0;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y" enableContextMenu>
       <View collapsable={false} style={areActionsVisible && [styles.clipped, { borderRadius: radius }]}>
-        {areActionsVisible && (
+        {visibleActions && (
           <View
             aria-hidden={!isActive}
             onLayout={measureActions}
-            style={[styles.actions, radius === 0 && styles.inset]}
+            style={[
+              styles.actions,
+              isCompact && [styles.compactActions, { width: visibleActions.length * ACTION_WIDTH }],
+            ]}
           >
-            {(typeof actions === 'function' ? actions() : actions).map((action, index) => (
+            {visibleActions.map((action, index) => (
               <ActionTile
                 key={index}
                 {...action}
-                style={[styles.action, { borderRadius: radius || RADIUS.tile }]}
+                isCompact={isCompact}
+                style={[
+                  isCompact ? styles.compactAction : styles.action,
+                  { borderRadius: radius || RADIUS.tile },
+                ]}
                 onPress={() => {
                   closeSwipeRow();
                   action.onPress();
@@ -73,6 +84,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingRight: SPACE.xs,
   },
-  inset: { paddingVertical: SPACE.xxs, paddingLeft: SPACE.xs },
-  action: { width: 72, flexShrink: 1 },
+  compactActions: { maxWidth: '96%', gap: 0, paddingLeft: SPACE.xs },
+  action: { width: ACTION_WIDTH, flexShrink: 1 },
+  compactAction: { flexGrow: 1, flexShrink: 1 },
 });

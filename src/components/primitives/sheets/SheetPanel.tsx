@@ -52,6 +52,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isOpen, onClose);
   const [cursor] = useState(() => (Platform.OS === 'web' ? null : new SheetCursor()));
+  const contentStyle = [styles.content, { paddingBottom: footer ? SPACE.md : SPACE.gutter }];
 
   return (
     <SheetCommandLayer isActive={isOpen} commands={{ back: onClose, ...cursor?.commands, ...commands }}>
@@ -116,12 +117,12 @@ export function SheetPanel({
                     keyboardShouldPersistTaps="handled"
                     alwaysBounceVertical={false}
                   >
-                    <View ref={cursor?.contentRef} style={styles.content}>
+                    <View ref={cursor?.contentRef} style={contentStyle}>
                       {children}
                     </View>
                   </ScrollView>
                 ) : (
-                  <View style={[styles.content, styles.shrinkable]}>{children}</View>
+                  <View style={[contentStyle, styles.shrinkable]}>{children}</View>
                 )}
                 {footer && <View style={styles.footer}>{footer}</View>}
               </SheetCursorContext>
@@ -154,12 +155,12 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
   },
   titles: { flex: 1, gap: SPACE.xxs, paddingVertical: SPACE.sm },
-  content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter },
   shrinkable: { flexShrink: 1 },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.xs,
+    paddingTop: SPACE.md,
     paddingBottom: SPACE.gutter,
   },
 });
