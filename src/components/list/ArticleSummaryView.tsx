@@ -5,6 +5,7 @@ import { getHeadline } from '@/locales/articleText';
 import { formatAge } from '@/locales/format';
 import type { ListLayout } from '@/stores/settingsStore';
 import { RADIUS, SPACE, useTheme } from '@/theme';
+import { DEFAULT_TEXT_SIZE } from '@/theme/typography';
 import { MustReadMark } from '../mustRead/MustReadMark';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -36,9 +37,11 @@ export function ArticleSummaryView({
   article: ArticleSummary;
   layout: ListLayout;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textSize } = useTheme();
   const { titleVariant, titleLines, excerptLines, imageSize, imageRadius } = LAYOUT_METRICS[layout];
   const { isRead, imageUrl } = article;
+  // Larger text gets more lines, so that as much of the title shows.
+  const maxTitleLines = Math.round(titleLines * Math.max(textSize / DEFAULT_TEXT_SIZE, 1));
   return (
     <>
       <View style={styles.byline}>
@@ -54,7 +57,12 @@ export function ArticleSummaryView({
       </View>
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text isReading variant={titleVariant} color={isRead ? 'muted' : 'text'} numberOfLines={titleLines}>
+          <Text
+            isReading
+            variant={titleVariant}
+            color={isRead ? 'muted' : 'text'}
+            numberOfLines={maxTitleLines}
+          >
             {getHeadline(article)}
           </Text>
           {excerptLines > 0 && article.title !== '' && article.excerpt !== '' && (

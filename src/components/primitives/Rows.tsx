@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import { playHaptic } from '@/services/haptics';
 import { RADIUS, SPACE, useTheme, type Tone } from '@/theme';
 import { Badge } from './Badge';
@@ -37,6 +38,13 @@ function useRowLabel({ label, value, badge, isLocked, hint }: RowContentProps): 
   return [label, value, badge, isLocked && t('premium'), hint].filter(Boolean).join(', ');
 }
 
+function PremiumMark(): ReactNode {
+  const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
+  if (isNarrow) return <Icon name="lock-closed" size={16} color="accentText" />;
+  return <Badge value={t('premium')} icon="lock-closed" />;
+}
+
 function RowContent({
   label,
   hint,
@@ -48,7 +56,6 @@ function RowContent({
   isDestructive,
   disabled,
 }: RowContentProps): ReactNode {
-  const { t } = useTranslation();
   const iconTone = isDestructive ? 'danger' : tone;
   const labelColor = isDestructive ? 'danger' : 'text';
   return (
@@ -70,7 +77,7 @@ function RowContent({
         </Text>
       ) : null}
       {badge ? <Badge value={badge} tone={tone} /> : null}
-      {isLocked && <Badge value={t('premium')} icon="lock-closed" />}
+      {isLocked && <PremiumMark />}
     </>
   );
 }

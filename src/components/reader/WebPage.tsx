@@ -26,7 +26,7 @@ export function WebPage({ onShowArticle, ...props }: WebFrameProps & { onShowArt
       ) : (
         <EmptyState
           icon="cloud-offline-outline"
-          tone="neutral"
+          tone="warning"
           title={t('common:offline')}
           message={t('web.offlineHint')}
           action={{ label: t('web.showArticle'), onPress: onShowArticle }}
