@@ -136,3 +136,16 @@ test('folders of a Local account are created, nested, renamed and moved', async 
   await expectUnreadCount(getFolderRow(page, 'Tech'), 0);
   await expect(getFolderRow(page, 'Browsers')).toHaveAccessibleName('Browsers, 1 unread, folder');
 });
+
+test("after unsubscribing, focus does not follow the row's cell to another feed", async ({
+  page,
+  backend,
+}) => {
+  const feeds = Array.from({ length: 80 }, (_, index) => ({ title: `Feed ${index + 10}`, articles: 1 }));
+  await addSeededAccount(page, backend, 'freshrss', { feeds });
+
+  await runRowAction(page, 'Feed 11', 'Unsubscribe');
+  await page.getByTestId('button-confirm').click();
+
+  await expect(page.getByRole('heading', { name: 'Sources' })).toBeFocused();
+});

@@ -5,7 +5,7 @@ import { addLocalAccount } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
 import { setPremiumStatus } from './support/premium';
-import { runRowAction } from './support/sourceFlows';
+import { getFeedRow, runRowAction } from './support/sourceFlows';
 import { addAccountWithFeed } from './support/syncFlows';
 
 async function importOutlines(page: Page, outlines: string) {
@@ -60,6 +60,9 @@ test('500 imported feeds are reorganised offline, and the export has the result'
   await renameRow(page, 'Feed 000', 'A & <B>');
   await runRowAction(page, 'Feed 001', 'Unsubscribe');
   await page.getByTestId('button-confirm').click();
+  // Cells are reassigned when the row leaves.
+  await expect(getFeedRow(page, 'Feed 001')).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await runRowAction(page, 'Feed 002', /^Move/);
   await page.getByRole('radio', { name: 'Group 9' }).click();
   await page.getByRole('button', { name: 'Move', exact: true }).click();

@@ -5,6 +5,7 @@ import type { HotLink } from '@/domain/hotLinks';
 import { RADIUS, SIZE, SPACE, useTheme } from '@/theme';
 import { PressableCard } from '../primitives/Card';
 import { IconButton } from '../primitives/IconButton';
+import { RecycledView } from '../primitives/RecycledView';
 import { Text } from '../primitives/Text';
 import { useLongPress } from '../primitives/useLongPress';
 
@@ -36,7 +37,7 @@ export const HotLinkRow = memo(function HotLinkRow({
   const counts = [t('feedCount', { count: link.feedCount }), t('linkCount', { count: link.linkCount })];
   const address = formatPageAddress(link.topUrl);
   return (
-    <View style={styles.cell}>
+    <RecycledView itemKey={domain} style={styles.cell}>
       <PressableCard
         label={[`${rank}. ${domain}`, ...counts, t('topPage', { address })].join(', ')}
         onPress={() => onOpen(link)}
@@ -69,7 +70,7 @@ export const HotLinkRow = memo(function HotLinkRow({
         onPress={() => onOpenMenu(link)}
         style={styles.menuButton}
       />
-    </View>
+    </RecycledView>
   );
 });
 

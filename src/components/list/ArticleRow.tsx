@@ -10,6 +10,7 @@ import type { ListLayout } from '@/stores/settingsStore';
 import { RADIUS, SPACE, useTheme } from '@/theme';
 import { Icon } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
+import { RecycledView } from '../primitives/RecycledView';
 import { SwipeRow, type SwipeAction } from '../swipe/SwipeRow';
 import { describeActions } from './actionDescriptions';
 import { DragArea, DragHandle } from './ArticleDrag';
@@ -50,7 +51,7 @@ export const ArticleRow = memo(function ArticleRow({
     }));
 
   return (
-    <View style={isCard && styles.cardCell}>
+    <RecycledView itemKey={article.id} style={isCard && styles.cardCell}>
       <SwipeRow id={article.id} actions={listSwipeActions} radius={isCard ? RADIUS.card : 0}>
         <DragArea article={article} onContextMenu={() => runAction('openMenu')}>
           <Pressable
@@ -91,7 +92,7 @@ export const ArticleRow = memo(function ArticleRow({
           </Pressable>
         </DragArea>
       </SwipeRow>
-    </View>
+    </RecycledView>
   );
 });
 

@@ -1,6 +1,7 @@
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { RecycledView } from '@/components/primitives/RecycledView';
 import { Text } from '@/components/primitives/Text';
 import { useLongPress } from '@/components/primitives/useLongPress';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
@@ -76,7 +77,7 @@ export function TreeRowFrame({ row, name, spokenDetails, leading, children }: Tr
   }
 
   return (
-    <View>
+    <RecycledView itemKey={row.key}>
       <SelectablePressable
         selectionKey={row.key}
         testID={`${row.kind}-row-${source.id}`}
@@ -114,7 +115,7 @@ export function TreeRowFrame({ row, name, spokenDetails, leading, children }: Tr
       </SelectablePressable>
       {isExpanded !== undefined && <AccessoryButton {...toggleAction} left={indent} />}
       <AccessoryButton icon="ellipsis-horizontal" label={t('actions.more', { name })} onPress={openMenu} />
-    </View>
+    </RecycledView>
   );
 }
 
