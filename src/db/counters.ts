@@ -1,8 +1,4 @@
-import type { Database, Tables } from './schema';
-
-export function getCounters(db: Database): Promise<Tables['counters']> {
-  return db.selectFrom('counters').selectAll().executeTakeFirstOrThrow();
-}
+import type { Database } from './schema';
 
 async function incrementCounter(
   db: Database,

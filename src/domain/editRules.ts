@@ -23,7 +23,7 @@ export function isEditSynced(service: AccountService, kind: TreeEdit['kind']): b
 }
 
 /** Services identify folders by name across the whole account. On the device, only siblings can conflict. */
-export function isFolderNameTaken(
+function isFolderNameTaken(
   service: AccountService,
   { folders }: Pick<VisibleTree, 'folders'>,
   candidate: { id?: number; name: string; parentId: number | null },
