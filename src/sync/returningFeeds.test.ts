@@ -103,7 +103,7 @@ describe('subscribing again while the unsubscribe is queued', () => {
 });
 
 describe('subscribing again after the unsubscribe was sent', () => {
-  async function resubscribe(feedUrl: string) {
+  async function resubscribeFeed(feedUrl: string) {
     const setup = await createFiledFeed();
     const { device, accountId, feedId } = setup;
     await setFeedsMustRead(device.db, [feedId], true);
@@ -115,13 +115,13 @@ describe('subscribing again after the unsubscribe was sent', () => {
   }
 
   test('starts outside Must Read', async () => {
-    const { device } = await resubscribe('https://news.example/feed');
+    const { device } = await resubscribeFeed('https://news.example/feed');
 
     expect((await device.findFeed('news.example')).isMustRead).toBe(false);
   });
 
   test('sends the URL as given this time', async () => {
-    const { service } = await resubscribe('http://www.news.example/feed');
+    const { service } = await resubscribeFeed('http://www.news.example/feed');
 
     expect(service.feeds).toMatchObject([{ feedUrl: 'http://www.news.example/feed' }]);
   });

@@ -63,7 +63,7 @@ export function AddFeedSheet({ accounts, defaultAccountId, linkUrl }: AddFeedShe
     search.submitAddress();
   }
 
-  function subscribe({ feed, title }: FeedCandidate): void {
+  function subscribeToFeed({ feed, title }: FeedCandidate): void {
     subscription.mutate(
       { feed, accountId, folder, mustReadOverride },
       {
@@ -90,7 +90,7 @@ export function AddFeedSheet({ accounts, defaultAccountId, linkUrl }: AddFeedShe
     }
     return {
       label: t(connectionFailure ? 'subscribeUnchecked' : 'subscribe'),
-      onPress: () => subscribe(selectedCandidate),
+      onPress: () => subscribeToFeed(selectedCandidate),
       testID: 'button-subscribe',
     };
   }

@@ -82,7 +82,7 @@ async function removeRedirectedDuplicate(
   return original ?? feed;
 }
 
-async function subscribe(
+async function subscribeToFeed(
   connection: Connection,
   tree: RemoteTree,
   feedUrl: string,
@@ -124,7 +124,7 @@ export async function applyOperation(
   const tree = await readTree(connection.client);
   switch (operation.kind) {
     case 'subscribe':
-      return subscribe(connection, tree, operation.feedUrl, operation.folder);
+      return subscribeToFeed(connection, tree, operation.feedUrl, operation.folder);
     case 'unsubscribe': {
       const { feed } = describeFeed(tree, operation.feedId);
       if (feed) await requireEdit(connection, 'unsubscribe')(feed);

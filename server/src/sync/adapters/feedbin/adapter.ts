@@ -11,7 +11,14 @@ import type {
 } from '../../adapter.ts';
 import type { Params, ServiceHttp } from '../../serviceHttp.ts';
 import { getBasicAuthHeaders, identifyByUsername } from '../shared/authentication.ts';
-import { isoTime, lenient, NUMERIC_ID_PATTERN, optionalText, remoteId, text } from '../shared/fields.ts';
+import {
+  isoTime,
+  defaultToNull,
+  NUMERIC_ID_PATTERN,
+  optionalText,
+  remoteId,
+  text,
+} from '../shared/fields.ts';
 import { parseNumericToken, reachesSyncedArticles } from '../shared/paging.ts';
 import { fetchInBatches } from '../shared/requests.ts';
 import { createEditor, getTree } from './tree.ts';
@@ -30,9 +37,9 @@ const entriesSchema = z.array(
     url: optionalText,
     author: optionalText,
     content: text,
-    published: lenient(isoTime),
+    published: defaultToNull(isoTime),
     created_at: isoTime,
-    images: lenient(z.object({ original_url: optionalText })),
+    images: defaultToNull(z.object({ original_url: optionalText })),
   }),
 );
 

@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { TreeEditor } from '../../adapter.ts';
 import { SLOW_CALL_TIMEOUT_MS, type ServiceHttp } from '../../serviceHttp.ts';
 import { optionalText, remoteId, text } from '../shared/fields.ts';
-import { memoize } from '../shared/requests.ts';
+import { memoizeResult } from '../shared/requests.ts';
 
 const subscriptionSchema = z.object({
   id: remoteId,
@@ -55,7 +55,7 @@ async function getSubscriptionPath(http: ServiceHttp, feed: RemoteFeed): Promise
   return `/v2/subscriptions/${subscription.id}.json`;
 }
 
-async function subscribe(http: ServiceHttp, feedUrl: string): Promise<string | null> {
+async function subscribeToFeed(http: ServiceHttp, feedUrl: string): Promise<string | null> {
   const response = await http.sendChange('/v2/subscriptions.json', {
     json: { feed_url: feedUrl },
     allowedStatuses: [300, 302, 404],
@@ -106,9 +106,9 @@ async function moveFeed(
 
 /** A tag disappears with its last feed, so there is no call to delete one. */
 export function createEditor(http: ServiceHttp): Partial<TreeEditor> {
-  const getTaggings = memoize(() => listTaggings(http));
+  const getTaggings = memoizeResult(() => listTaggings(http));
   return {
-    subscribe: (feedUrl) => subscribe(http, feedUrl),
+    subscribe: (feedUrl) => subscribeToFeed(http, feedUrl),
     unsubscribe: async (feed) => http.write('DELETE', await getSubscriptionPath(http, feed)),
     renameFeed: async (feed, title) =>
       http.write('PATCH', await getSubscriptionPath(http, feed), { json: { title } }),

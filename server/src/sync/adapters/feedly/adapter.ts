@@ -12,7 +12,7 @@ import type {
 import { createFormatError } from '../../serviceErrors.ts';
 import { readErrorDetail, type Params, type RateLimit, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders } from '../shared/authentication.ts';
-import { lenient, optionalText, streamOrigin, text } from '../shared/fields.ts';
+import { defaultToNull, optionalText, streamOrigin, text } from '../shared/fields.ts';
 import { collectIds, reachesSyncedArticles, toStateChange } from '../shared/paging.ts';
 import { createEditor, getTree } from './tree.ts';
 
@@ -26,8 +26,8 @@ const MARKER_ACTIONS = {
   starred: { true: 'markAsSaved', false: 'markAsUnsaved' },
 };
 
-const links = lenient(z.array(z.object({ href: optionalText })));
-const body = lenient(z.object({ content: text }));
+const links = defaultToNull(z.array(z.object({ href: optionalText })));
+const body = defaultToNull(z.object({ content: text }));
 const entriesSchema = z.array(
   z
     .object({
@@ -38,9 +38,9 @@ const entriesSchema = z.array(
       summary: body,
       canonical: links,
       alternate: links,
-      visual: lenient(z.object({ url: optionalText })),
+      visual: defaultToNull(z.object({ url: optionalText })),
       origin: streamOrigin,
-      published: lenient(z.number()),
+      published: defaultToNull(z.number()),
       crawled: z.number(),
       unread: z.boolean(),
       tags: z.array(z.object({ id: z.string() })).default([]),

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createFormatError } from '../../serviceErrors.ts';
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
-import { memoize } from '../shared/requests.ts';
+import { memoizeResult } from '../shared/requests.ts';
 import type { Dialect } from './dialects.ts';
 
 const FULL_WIDTH_ENTITIES: Record<string, string> = { '＆': '&amp;', '＜': '&lt;', '＞': '&gt;' };
@@ -14,7 +14,7 @@ export function normalizeStreamId(streamId: string): string {
 /** The calling conventions of the Google Reader API. */
 export class ReaderApi {
   private readonly root: string;
-  private readonly getWriteToken = memoize(async () => {
+  private readonly getWriteToken = memoizeResult(async () => {
     // An OAuth client needs no write token.
     if (this.dialect.oauth) return undefined;
     return (await this.http.send(`${this.root}/token`)).body.toString().trim();

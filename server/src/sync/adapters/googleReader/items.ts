@@ -9,7 +9,7 @@ import type {
 } from '../../adapter.ts';
 import {
   isImageType,
-  lenient,
+  defaultToNull,
   numeric,
   optionalText,
   remoteId,
@@ -25,14 +25,14 @@ const LONG_ID_PREFIX = 'tag:google.com,2005:reader/item/';
 export const READING_LIST = 'user/-/state/com.google/reading-list';
 export const STATES = { read: 'user/-/state/com.google/read', starred: 'user/-/state/com.google/starred' };
 
-const links = lenient(z.array(z.object({ href: optionalText, type: optionalText })));
-const body = lenient(z.object({ content: text }));
+const links = defaultToNull(z.array(z.object({ href: optionalText, type: optionalText })));
+const body = defaultToNull(z.object({ content: text }));
 export const continuation = z.union([z.literal(''), remoteId]).nullish();
 const itemSchema = z.object({
   id: z.string().regex(/^tag:google\.com,2005:reader\/item\/[\da-f]+$/i),
   title: text,
   author: text,
-  published: lenient(secondsTime),
+  published: defaultToNull(secondsTime),
   crawlTimeMsec: numeric,
   timestampUsec: numeric,
   canonical: links,

@@ -56,7 +56,7 @@ export async function getTree(api: ReaderApi): Promise<RemoteTree> {
   return { folders, feeds };
 }
 
-async function subscribe(api: ReaderApi, feedUrl: string): Promise<string | null> {
+async function subscribeToFeed(api: ReaderApi, feedUrl: string): Promise<string | null> {
   const { numResults, streamId, error } = await api.quickAdd(quickAddSchema, feedUrl);
   if (numResults > 0 && streamId) return streamId;
   if (ALREADY_SUBSCRIBED_PATTERN.test(error ?? '')) return null;
@@ -80,7 +80,7 @@ async function moveFeed(api: ReaderApi, feed: RemoteFeed, folders: FolderRef[]):
 
 export function createEditor(api: ReaderApi): Partial<TreeEditor> {
   return {
-    subscribe: (feedUrl) => subscribe(api, feedUrl),
+    subscribe: (feedUrl) => subscribeToFeed(api, feedUrl),
     unsubscribe: (feed) => api.write('subscription/edit', { ac: 'unsubscribe', s: feed.id }),
     renameFeed: (feed, title) => api.write('subscription/edit', { ac: 'edit', s: feed.id, t: title }),
     moveFeed: (feed, folders) => moveFeed(api, feed, folders),

@@ -19,7 +19,7 @@ import { getBearerHeaders } from '../shared/authentication.ts';
 import { NUMERIC_ID_PATTERN, optionalText, remoteId, secondsTime, text } from '../shared/fields.ts';
 import { collectIdsByOffset, mergeIdLists, parseNumericToken, toStateChange } from '../shared/paging.ts';
 import { createSavedTree, SAVED_FEED_ID } from '../shared/readLater.ts';
-import { memoize, requestEach } from '../shared/requests.ts';
+import { memoizeResult, requestEach } from '../shared/requests.ts';
 
 const MAX_PAGE_SIZE = 500;
 
@@ -125,7 +125,7 @@ function markBookmark(http: ServiceHttp, { field, value }: Mark, id: string): Pr
 }
 
 function createClient(http: ServiceHttp): ServiceClient {
-  const getFolders = memoize(() => http.read(foldersSchema, '/api/2/folders'));
+  const getFolders = memoizeResult(() => http.read(foldersSchema, '/api/2/folders'));
 
   async function getIdentity(): Promise<Identity> {
     const { id, username } = await http.read(z.object({ id: remoteId, username: z.string() }), '/api/2/me');

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Adapter, Identity, Mark, ServiceClient } from '../../adapter.ts';
 import type { ServiceHttp } from '../../serviceHttp.ts';
 import { NUMERIC_ID_PATTERN, remoteId } from '../shared/fields.ts';
-import { memoize, requestEach } from '../shared/requests.ts';
+import { memoizeResult, requestEach } from '../shared/requests.ts';
 import { getArticle, listArticles, listChanges, listIds } from './entries.ts';
 import { createEditor, getTree } from './tree.ts';
 
@@ -18,7 +18,7 @@ async function detectBulkRoutes(http: ServiceHttp): Promise<boolean> {
 }
 
 function createClient(http: ServiceHttp): ServiceClient {
-  const hasBulkRoutes = memoize(() => detectBulkRoutes(http));
+  const hasBulkRoutes = memoizeResult(() => detectBulkRoutes(http));
 
   async function getIdentity(): Promise<Identity> {
     const { id, username } = await http.read(z.object({ id: remoteId, username: z.string() }), '/v1/me');

@@ -9,7 +9,7 @@ import type {
   StateChange,
 } from '../../adapter.ts';
 import type { Params, ServiceHttp } from '../../serviceHttp.ts';
-import { isImageType, isoTime, lenient, optionalText, remoteId, text } from '../shared/fields.ts';
+import { isImageType, isoTime, defaultToNull, optionalText, remoteId, text } from '../shared/fields.ts';
 import { collectIds, collectIdsByOffset, toIdPage, toKeysetPage, toStateChange } from '../shared/paging.ts';
 
 const CONTENT_PAGE_SIZE = 500;
@@ -26,10 +26,10 @@ const entrySchema = z.object({
   url: optionalText,
   author: optionalText,
   content: text,
-  published_at: lenient(isoTime),
+  published_at: defaultToNull(isoTime),
   created_at: isoTime,
   changed_at: isoTime,
-  enclosures: lenient(z.array(z.object({ url: optionalText, mime_type: optionalText }))),
+  enclosures: defaultToNull(z.array(z.object({ url: optionalText, mime_type: optionalText }))),
 });
 const entriesSchema = z.object({ entries: z.array(entrySchema) });
 const entryIdsSchema = z.object({ entry_ids: z.array(z.int()) });

@@ -4,7 +4,7 @@ import type { TreeEditor } from '../../adapter.ts';
 import { createSubscribeError } from '../../serviceErrors.ts';
 import { readErrorDetail, SLOW_CALL_TIMEOUT_MS, type ServiceHttp } from '../../serviceHttp.ts';
 import { optionalText, remoteId, text } from '../shared/fields.ts';
-import { memoize } from '../shared/requests.ts';
+import { memoizeResult } from '../shared/requests.ts';
 
 /** Miniflux has no root. It gives every new user a category with this title. */
 const DEFAULT_CATEGORY_TITLE = 'All';
@@ -51,7 +51,11 @@ async function ensureDefaultCategory(http: ServiceHttp): Promise<string> {
   return existing?.id ?? createCategory(http, DEFAULT_CATEGORY_TITLE);
 }
 
-async function subscribe(http: ServiceHttp, feedUrl: string, categoryId: number): Promise<string | null> {
+async function subscribeToFeed(
+  http: ServiceHttp,
+  feedUrl: string,
+  categoryId: number,
+): Promise<string | null> {
   const response = await http.send('/v1/feeds', {
     json: { feed_url: feedUrl, category_id: categoryId },
     // A feed that cannot be fetched or parsed gives a 500 with a message.
@@ -66,11 +70,11 @@ async function subscribe(http: ServiceHttp, feedUrl: string, categoryId: number)
 }
 
 export function createEditor(http: ServiceHttp): Partial<TreeEditor> {
-  const getDefaultCategoryId = memoize(() => ensureDefaultCategory(http));
+  const getDefaultCategoryId = memoizeResult(() => ensureDefaultCategory(http));
   const getCategoryId = async (folder?: FolderRef | null): Promise<number> =>
     Number(folder?.id ?? (await getDefaultCategoryId()));
   return {
-    subscribe: async (feedUrl, folder) => subscribe(http, feedUrl, await getCategoryId(folder)),
+    subscribe: async (feedUrl, folder) => subscribeToFeed(http, feedUrl, await getCategoryId(folder)),
     unsubscribe: ({ id }) => http.write('DELETE', `/v1/feeds/${id}`),
     renameFeed: ({ id }, title) => http.write('PUT', `/v1/feeds/${id}`, { json: { title } }),
     moveFeed: async ({ id }, [folder]) =>

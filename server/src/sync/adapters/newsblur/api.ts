@@ -3,13 +3,13 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { OutboundResponse } from '../../../outbound/outboundClient.ts';
 import { appendDetail, createAuthError } from '../../serviceErrors.ts';
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
-import { lenient, optionalText, remoteId } from '../shared/fields.ts';
+import { defaultToNull, optionalText, remoteId } from '../shared/fields.ts';
 
 const envelopeSchema = z.looseObject({ authenticated: z.boolean() });
 const outcomeSchema = z.object({
   code: z.number().default(1),
   message: optionalText,
-  feed: lenient(z.object({ id: remoteId })),
+  feed: defaultToNull(z.object({ id: remoteId })),
 });
 
 /** With a dead session, a read answers 200 with the data of the public demo account. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ArticlePage, ArticleQuery, PageRequest, ServiceArticle, StateChange } from '../../adapter.ts';
 import type { ServiceHttp } from '../../serviceHttp.ts';
-import { lenient, optionalText, remoteId, secondsTime, text } from '../shared/fields.ts';
+import { defaultToNull, optionalText, remoteId, secondsTime, text } from '../shared/fields.ts';
 import { fetchInBatches } from '../shared/requests.ts';
 import { readResource } from './api.ts';
 import { isStoryRead, type StoryIndex } from './storyIndex.ts';
@@ -17,7 +17,7 @@ const storySchema = z.object({
   story_authors: optionalText,
   story_content: text,
   story_timestamp: secondsTime,
-  image_urls: lenient(z.array(z.string())),
+  image_urls: defaultToNull(z.array(z.string())),
 });
 const storiesSchema = z.object({ stories: z.array(storySchema) });
 

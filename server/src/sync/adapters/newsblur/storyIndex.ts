@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Params, ServiceHttp } from '../../serviceHttp.ts';
 import { secondsTime } from '../shared/fields.ts';
-import { memoize } from '../shared/requests.ts';
+import { memoizeResult } from '../shared/requests.ts';
 import { readResource } from './api.ts';
 import { feedsSchema } from './tree.ts';
 
@@ -61,13 +61,13 @@ export function createStoryIndex(http: ServiceHttp): StoryIndex {
   let unread: Promise<UnreadStories> | undefined;
   return {
     getUnread: () => (unread ??= listUnread(http)),
-    getStarred: memoize(async () => {
+    getStarred: memoizeResult(async () => {
       const query = { include_timestamps: true };
       return new Map(
         (await readResource(http, starredHashesSchema, 'starred_story_hashes', query)).starred_story_hashes,
       );
     }),
-    getRecent: memoize(async () => {
+    getRecent: memoizeResult(async () => {
       const hashesByFeed = await listHashesByFeed(http, { read_filter: 'all' });
       // A story that arrived after the unread list was read would look read.
       unread = undefined;

@@ -4,8 +4,8 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { TreeEditor } from '../../adapter.ts';
 import { createSubscribeError } from '../../serviceErrors.ts';
 import type { ServiceHttp } from '../../serviceHttp.ts';
-import { lenient, optionalText, remoteId, text } from '../shared/fields.ts';
-import { memoize } from '../shared/requests.ts';
+import { defaultToNull, optionalText, remoteId, text } from '../shared/fields.ts';
+import { memoizeResult } from '../shared/requests.ts';
 import { applyAction, postAction, readResource } from './api.ts';
 
 const ROOT_NAME = '';
@@ -20,7 +20,7 @@ const feedSchema = z.object({
   feed_title: text,
   feed_address: z.string(),
   feed_link: optionalText,
-  active: lenient(z.boolean()),
+  active: defaultToNull(z.boolean()),
 });
 export const feedsSchema = z.object({
   // An account without feeds reports an empty array.
@@ -88,7 +88,7 @@ export function createEditor(http: ServiceHttp): TreeEditor {
   }
 
   // One operation never edits the same feed or folder twice, so the layout is read once.
-  const getLayout = memoize(() => readLayout(http));
+  const getLayout = memoizeResult(() => readLayout(http));
   const getName = async (folderId: string | null | undefined): Promise<string> =>
     resolveName(await getLayout(), folderId);
 

@@ -13,7 +13,7 @@ import type { Params, ServiceHttp } from '../../serviceHttp.ts';
 import { getBasicAuthHeaders, identifyByUsername } from '../shared/authentication.ts';
 import {
   isImageType,
-  lenient,
+  defaultToNull,
   NUMERIC_ID_PATTERN,
   optionalText,
   remoteId,
@@ -38,7 +38,7 @@ const itemSchema = z
     title: text,
     author: optionalText,
     body: text,
-    pubDate: lenient(secondsTime),
+    pubDate: defaultToNull(secondsTime),
     lastModified: secondsTime,
     unread: z.boolean(),
     starred: z.boolean(),

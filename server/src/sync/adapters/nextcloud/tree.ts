@@ -40,7 +40,11 @@ function toFolderId(folder: FolderRef | null | undefined): number | null {
   return folder?.id ? Number(folder.id) : null;
 }
 
-async function subscribe(http: ServiceHttp, url: string, folder: FolderRef | null): Promise<string | null> {
+async function subscribeToFeed(
+  http: ServiceHttp,
+  url: string,
+  folder: FolderRef | null,
+): Promise<string | null> {
   const response = await http.sendChange(`${API}/feeds`, {
     json: { url, folderId: toFolderId(folder) },
     allowedStatuses: [404, 409, 422],
@@ -54,7 +58,7 @@ async function subscribe(http: ServiceHttp, url: string, folder: FolderRef | nul
 
 export function createEditor(http: ServiceHttp): Partial<TreeEditor> {
   return {
-    subscribe: (feedUrl, folder) => subscribe(http, feedUrl, folder),
+    subscribe: (feedUrl, folder) => subscribeToFeed(http, feedUrl, folder),
     unsubscribe: ({ id }) => http.write('DELETE', `${API}/feeds/${id}`),
     renameFeed: ({ id }, feedTitle) =>
       http.write('POST', `${API}/feeds/${id}/rename`, { json: { feedTitle } }),

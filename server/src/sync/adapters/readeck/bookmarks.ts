@@ -10,7 +10,7 @@ import type {
 } from '../../adapter.ts';
 import { createFormatError } from '../../serviceErrors.ts';
 import type { Params, ServiceHttp } from '../../serviceHttp.ts';
-import { isoTime, lenient, optionalText, text } from '../shared/fields.ts';
+import { isoTime, defaultToNull, optionalText, text } from '../shared/fields.ts';
 import { collectIdsByOffset, parseNumericToken } from '../shared/paging.ts';
 import { SAVED_FEED_ID } from '../shared/readLater.ts';
 import { fetchInBatches, mapConcurrently } from '../shared/requests.ts';
@@ -32,7 +32,7 @@ const bookmarkSchema = z.object({
   url: text,
   title: text,
   description: text,
-  authors: lenient(z.array(z.string())),
+  authors: defaultToNull(z.array(z.string())),
   created: isoTime,
   updated: isoTime,
   loaded: z.boolean(),
@@ -40,7 +40,7 @@ const bookmarkSchema = z.object({
   is_archived: z.boolean(),
   is_marked: z.boolean(),
   is_deleted: z.boolean(),
-  resources: lenient(z.object({ image: lenient(z.object({ src: optionalText })) })),
+  resources: defaultToNull(z.object({ image: defaultToNull(z.object({ src: optionalText })) })),
 });
 const changesSchema = z.array(
   z.object({ id: bookmarkId, time: isoTime, type: z.enum(['update', 'delete']) }),

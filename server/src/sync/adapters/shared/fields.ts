@@ -19,11 +19,11 @@ export const secondsTime = numeric.transform((seconds) => Math.round(seconds * 1
 export const isoTime = z.string().transform(Date.parse).pipe(z.number());
 
 /** A descriptive field. If it is missing or malformed, the article is kept without it. */
-export function lenient<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
+export function defaultToNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
   return schema.nullable().default(null).catch(null);
 }
 
-export const optionalText = lenient(z.string());
+export const optionalText = defaultToNull(z.string());
 
 /** Missing text is empty. */
 export const text = optionalText.transform((value) => value ?? '');

@@ -4,7 +4,7 @@ import { hasUpstreamStatus } from '../../serviceErrors.ts';
 const MAX_CONCURRENT_REQUESTS = 4;
 
 /** Calls `load` on first use only. */
-export function memoize<Value>(load: () => Promise<Value>): () => Promise<Value> {
+export function memoizeResult<Value>(load: () => Promise<Value>): () => Promise<Value> {
   let result: Promise<Value> | undefined;
   return () => (result ??= load());
 }
@@ -42,7 +42,7 @@ export async function requestEach<Row>(
   request: (id: string) => Promise<Row>,
   verifyService: () => Promise<unknown>,
 ): Promise<Row[]> {
-  const verifyOnce = memoize(verifyService);
+  const verifyOnce = memoizeResult(verifyService);
   const rows = await mapConcurrently(ids, async (id) => {
     try {
       return [await request(id)];

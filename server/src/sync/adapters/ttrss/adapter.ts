@@ -12,7 +12,7 @@ import type {
 import { identifyByUsername } from '../shared/authentication.ts';
 import {
   isImageType,
-  lenient,
+  defaultToNull,
   numeric,
   NUMERIC_ID_PATTERN,
   optionalText,
@@ -42,7 +42,9 @@ const articlesSchema = z.array(
       marked: z.boolean(),
       updated: secondsTime,
       flavor_image: optionalText,
-      attachments: lenient(z.array(z.object({ content_url: optionalText, content_type: optionalText }))),
+      attachments: defaultToNull(
+        z.array(z.object({ content_url: optionalText, content_type: optionalText })),
+      ),
     })
     .transform((headline): ServiceArticle => {
       const attachedImage = headline.attachments?.find((attachment) => isImageType(attachment.content_type));

@@ -55,7 +55,7 @@ export async function getTree(callApi: CallApi): Promise<RemoteTree> {
   };
 }
 
-async function subscribe(
+async function subscribeToFeed(
   callApi: CallApi,
   feedUrl: string,
   folder: FolderRef | null,
@@ -70,7 +70,7 @@ async function subscribe(
 
 export function createEditor(callApi: CallApi): Partial<TreeEditor> {
   return {
-    subscribe: (feedUrl, folder) => subscribe(callApi, feedUrl, folder),
+    subscribe: (feedUrl, folder) => subscribeToFeed(callApi, feedUrl, folder),
     unsubscribe: ({ id }) =>
       callApi(z.object({ status: z.literal('OK') }), 'unsubscribeFeed', { feed_id: Number(id) }),
   };

@@ -13,7 +13,7 @@ import type {
 import { hasUpstreamStatus } from '../../serviceErrors.ts';
 import { SLOW_CALL_TIMEOUT_MS, type Params, type ServiceHttp } from '../../serviceHttp.ts';
 import { getBearerHeaders, identifyByUsername, requestTokens } from '../shared/authentication.ts';
-import { isoTime, lenient, NUMERIC_ID_PATTERN, optionalText, text } from '../shared/fields.ts';
+import { isoTime, defaultToNull, NUMERIC_ID_PATTERN, optionalText, text } from '../shared/fields.ts';
 import {
   collectIds,
   parseNumericToken,
@@ -37,7 +37,7 @@ const entrySchema = z.object({
   title: text,
   content: text,
   preview_picture: optionalText,
-  published_by: lenient(z.array(z.string())),
+  published_by: defaultToNull(z.array(z.string())),
   created_at: isoTime,
   updated_at: isoTime,
   is_archived: flag,
