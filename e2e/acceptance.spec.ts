@@ -1,6 +1,6 @@
 import { expectLabelledControls, recordAnnouncements } from './support/accessibilityTree';
 import { addLocalAccount, openSubscribeLink } from './support/accountFlows';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { scrollByTouch, swipeRight } from './support/gestures';
 import {
   buildArticles,
@@ -77,7 +77,7 @@ test('check 3: a feed set to Web mode opens its articles in Web mode after a rel
   await getButton(page, 'Back').tap();
   await expect(getArticleRow(page, 'First')).toHaveAccessibleName(/, Read,/);
 
-  await relaunch(page);
+  await relaunchApp(page);
   await getArticleRow(page, 'Second').tap();
 
   await expect(pageHeading).toHaveText('Second page');
@@ -148,7 +148,7 @@ test('check 8: Text mode falls back to Article mode, unsaved, when the server an
   await expect(page.getByTestId('toast')).toContainText("Couldn't extract text");
   await expect(getModeOption(page, 'Article')).toBeChecked();
   await expect(feedText).toBeVisible();
-  await relaunch(page);
+  await relaunchApp(page);
   await expect(feedText).toBeVisible();
 });
 
@@ -187,7 +187,7 @@ test('check 11: after a force-quit the same article opens at the same offset', a
   const offset = await readScrollOffset(page);
   expect(offset).toBeGreaterThan(600);
 
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expectArticle(page, 'Second');
   await expect(getArticleContent(page).locator('img')).toHaveJSProperty('complete', true);

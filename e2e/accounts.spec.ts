@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { submitCredentials } from './support/accountFlows';
 import { findClosedUrl } from './support/closedUrl';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
 import {
   addAccountWithFeed,
@@ -142,7 +142,7 @@ test('a 429 pauses the account across a relaunch, without a sign-in prompt', asy
   await page.getByTestId('button-sync-now').click();
   await expect(page.getByTestId('button-sync-now')).toBeDisabled();
 
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expect(getAccountCard(page, 'freshrss')).toContainText(/resumes in \d+ minutes/);
   await expect(page.getByRole('button', { name: 'Sign in again' })).toBeHidden();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DevBackend } from '../dev/server';
 import { addLocalAccount, submitCredentials, subscribeByLink } from './support/accountFlows';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { chooseMarkOption, getArticleRow, getArticleRows, HOUR_MS } from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
@@ -158,7 +158,7 @@ test('a bulk mark in a wider scope never passes over Must Read silently', async 
     await expect(keepSwitch).not.toBeChecked();
     await keepSwitch.click();
     await expect(page.getByTestId('mark-option-all')).toHaveAccessibleName('All articles, 3');
-    await relaunch(page);
+    await relaunchApp(page);
     await chooseMarkOption(page, 'all');
     await expect(toast).toContainText('Marked 3, kept 4 Must Read unread');
     await toast.getByRole('button', { name: 'Include them' }).click();

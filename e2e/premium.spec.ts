@@ -1,5 +1,5 @@
 import { addLocalAccount } from './support/accountFlows';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { setPremiumStatus } from './support/premium';
 import { CUSTOM_PAGE_COLOR, expectPageColor, fillCustomTheme, PAGE_COLORS } from './support/settingsFlows';
 
@@ -63,7 +63,7 @@ test.describe('after expiry', () => {
   });
 
   test('the theme stays reverted after a relaunch', async ({ page }) => {
-    await relaunch(page);
+    await relaunchApp(page);
 
     await expectPageColor(page, PAGE_COLORS.Light);
   });

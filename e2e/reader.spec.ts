@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { renderDocument } from '../src/components/reader/document/documentShell';
 import { buildWebViewScript } from '../src/components/reader/document/webViewScript';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { scrollByTouch, swipeLeft, swipeRight } from './support/gestures';
 import { getArticleRow, seedLibrary } from './support/listFlows';
 import { setPremiumStatus } from './support/premium';
@@ -101,7 +101,7 @@ test.describe('moving between articles', () => {
     await getButton(page, 'Mark unread').click();
     await expect.poll(() => user.listUnreadIds()).toHaveLength(2);
 
-    await relaunch(page);
+    await relaunchApp(page);
     await expectArticle(page, 'Second');
     await getButton(page, 'Previous article').click();
     await expectArticle(page, 'First');

@@ -8,7 +8,7 @@ import { createScratchDatabase } from '../dev/server/database';
 import { startSampleSites, type SampleSites } from '../dev/sites';
 import packageJson from '../package.json';
 import { subscribeByLink } from './support/accountFlows';
-import { relaunch } from './support/fixtures';
+import { relaunchApp } from './support/fixtures';
 import { getArticleRow } from './support/listFlows';
 import { expectArticle, getArticleContent, getButton } from './support/readerFlows';
 import { expectUnreadCount, getFeedRow } from './support/sourceFlows';
@@ -84,7 +84,7 @@ test('the release goes from a fresh install to reading a Must Read article', asy
   await expect(getArticleContent(page).getByText('High water is at noon.')).toBeVisible();
   await expect(getButton(page, 'Mark unread')).toBeVisible();
 
-  await relaunch(page);
+  await relaunchApp(page);
   await expectArticle(page, 'High water');
   await getButton(page, 'Back').tap();
   await expectUnreadCount(page.getByTestId('tab-must-read'), 1);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DevBackend } from '../dev/server';
 import { subscribeByLink } from './support/accountFlows';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
 import { getFeedRow } from './support/sourceFlows';
 import { addAccountWithFeed, expectUnreadCount, markArticles } from './support/syncFlows';
@@ -64,12 +64,12 @@ test.describe('with the app cached for offline use', () => {
     await expect(page.getByTestId(/^queue-card-/)).toContainText('2 reads, 1 star; oldest');
     await page.getByTestId('button-reset-everything').click();
     await confirmReset(page, ['2 articles become unread again', '1 star is removed']);
-    await relaunch(page);
+    await relaunchApp(page);
     await expectUnreadCount(page, 'News', 5);
 
     user.addArticles('News', 1);
     await context.setOffline(false);
-    await relaunch(page);
+    await relaunchApp(page);
     await expectUnreadCount(page, 'News', 6);
     expect([user.listUnreadIds().length, user.listStarredIds().length]).toEqual([6, 0]);
   });
@@ -88,7 +88,7 @@ test('signed out, opening the link or pressing Enter twice clears nothing', asyn
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('button-reset-everything')).toBeFocused();
 
-  await relaunch(page);
+  await relaunchApp(page);
   await expectUnreadCount(page, 'News', 3);
 });
 

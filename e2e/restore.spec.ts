@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import {
   buildArticles,
   getArticleRow,
@@ -33,7 +33,7 @@ test('a relaunch returns to the same row of the same list', async ({ page, backe
   await openSeededList(page, backend, buildArticles('Story', 150));
   await scrollToArticle(page, 'Story 70');
 
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expect.poll(async () => (await listVisibleTitles(page))[0]).toBe('Story 70');
 });
@@ -91,7 +91,7 @@ test('a search and its filter survive a relaunch', async ({ page, backend }) => 
   await page.getByRole('searchbox').fill('story');
   await expect(getArticleRow(page, 'Report 1')).toBeHidden();
 
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expect(page.getByRole('searchbox')).toHaveValue('story');
   await expect(page.getByTestId('filter-all')).toBeChecked();
@@ -106,7 +106,7 @@ test('an inbound link outranks the saved screens, and no relaunch repeats it', a
   await expect(page.getByTestId('button-subscribe')).toBeVisible();
   await expect(page.getByTestId('reader-screen')).toHaveCount(0);
 
-  await relaunch(page);
+  await relaunchApp(page);
   await page.getByTestId('tile-all').tap();
   await expect(getArticleRow(page, 'Story 2')).toBeVisible();
 });
@@ -122,7 +122,7 @@ test('a relaunch falls back to Sources when the saved feed is gone', async ({ pa
   await page.keyboard.press('r');
   await expect(page.getByTestId('missing-list-screen')).toBeVisible();
 
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expect(getFeedRow(page, 'News')).toBeVisible();
   await expect(page.getByTestId('missing-list-screen')).toHaveCount(0);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addLocalAccount, subscribeByLink } from './support/accountFlows';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { scrollByTouch, swipeRight } from './support/gestures';
 import { getArticleRows } from './support/listFlows';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
@@ -63,7 +63,7 @@ test('unread mode and collapsed folders survive a relaunch', async ({ page, back
 
   await page.getByTestId('sources-mode-unread').click();
   await page.getByRole('button', { name: 'Collapse News' }).click();
-  await relaunch(page);
+  await relaunchApp(page);
 
   await expect(getFolderRow(page, 'News')).toHaveAttribute('aria-expanded', 'false');
   await expect(page.getByTestId(/^feed-row-/)).toHaveText([/Chips/]);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addLocalAccount, openSubscribeLink, subscribeByLink } from './support/accountFlows';
 import { findClosedUrl } from './support/closedUrl';
-import { expect, relaunch, test } from './support/fixtures';
+import { expect, relaunchApp, test } from './support/fixtures';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
 import { setPremiumStatus } from './support/premium';
 import { getFeedRow } from './support/sourceFlows';
@@ -62,7 +62,7 @@ test('a link waits for an account across a relaunch, and then asks', async ({ pa
   await page.getByRole('dialog').getByRole('button', { name: 'Add account' }).click();
   await expect(page.getByTestId('service-local')).toBeVisible();
 
-  await relaunch(page);
+  await relaunchApp(page);
   await page.getByTestId('tab-accounts').click();
   await expect(page.getByTestId('pending-links-notice')).toBeVisible();
   await page.getByTestId('button-add-account').click();

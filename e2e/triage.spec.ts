@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, relaunch, test } from './support/fixtures';
+import { expect, expectAccessible, relaunchApp, test } from './support/fixtures';
 import { longPress, scrollByTouch, swipeRight } from './support/gestures';
 import {
   buildArticles,
@@ -82,7 +82,7 @@ test('the history undoes a mark after a sync and a relaunch, and the list fills 
   const { listUnreadTitles } = await openSeededList(page, backend, buildArticles('Story', 3));
   await chooseMarkOption(page, 'all');
   await expect.poll(listUnreadTitles).toEqual([]);
-  await relaunch(page);
+  await relaunchApp(page);
   await expect(page.getByText('No unread articles')).toBeVisible();
 
   await page.getByTestId('button-list-options').tap();

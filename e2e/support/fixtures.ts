@@ -29,7 +29,7 @@ export const test = base.extend<{ failOnUncaughtErrors: void }, { backend: DevBa
 });
 
 /** Ends the app and starts it from its icon: storage stays, and the URL does not. */
-export async function relaunch(page: Page) {
+export async function relaunchApp(page: Page) {
   await page.goto('about:blank');
   await page.goto('/');
 }

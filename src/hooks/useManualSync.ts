@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { i18n } from '@/locales';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { isOnline } from '@/stores/networkStore';
 import { showToast } from '@/stores/toastStore';
 import { useRuntime } from './useRuntime';
@@ -22,7 +22,7 @@ export function useManualSync({ accountId, onFinished }: ManualSyncOptions = {})
       accountId === undefined ? engine.syncAllAccounts('manual') : engine.syncAccount(accountId, 'manual'),
     onSuccess() {
       onFinished?.();
-      if (isOnline()) announce(i18n.t('list:refreshEnded'));
+      if (isOnline()) announceMessage(i18n.t('list:refreshEnded'));
       else showToast({ message: i18n.t('offline') });
     },
   });

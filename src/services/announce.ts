@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `message`, after whatever it is saying. */
-export function announce(message: string): void {
+export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

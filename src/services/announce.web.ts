@@ -1,7 +1,7 @@
 const MESSAGE_LIFETIME_MS = 7000;
 
 /** Has the screen reader speak `message`. Browsers without `ariaNotify` use the live region in index.html. */
-export function announce(message: string): void {
+export function announceMessage(message: string): void {
   const page: Document & { ariaNotify?(message: string): void } = document;
   if (page.ariaNotify) {
     page.ariaNotify(message);

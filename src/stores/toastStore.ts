@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { useSystemAccessibilityStore } from './systemAccessibilityStore';
 
 export interface ToastAction {
@@ -32,7 +32,7 @@ function getDurationMs({ actions, tone }: ToastOptions): number {
 export function showToast(options: ToastOptions): void {
   const durationMs = getDurationMs(options);
   useToastStore.setState({ toast: { ...options, durationMs, expiresAt: Date.now() + durationMs } });
-  announce(options.message);
+  announceMessage(options.message);
 }
 
 export function hideToast(): void {

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { updateSettings } from '@/stores/settingsStore';
 import { pressKey } from '../ui/render';
 import {
@@ -50,7 +50,7 @@ test('starring by a named action speaks the result', async () => {
   await runRowAction('News 1', 'Star');
 
   await findRow('News 1, Unread, Starred');
-  expect(announce).toHaveBeenCalledWith('Starred');
+  expect(announceMessage).toHaveBeenCalledWith('Starred');
 });
 
 test("adding an article's feed to Must Read marks all of that feed's rows", async () => {

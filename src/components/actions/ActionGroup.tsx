@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SHARE_ACTION_FEATURES, type ShareAction, type ShareActionKind } from '@/domain/shareTemplates';
 import { useGate } from '@/hooks/useGate';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { swapShareActions } from '@/stores/shareActionStore';
 import { SPACE } from '@/theme';
 import { IconButton } from '../primitives/IconButton';
@@ -35,7 +35,7 @@ function ReorderRow({ action, actions }: ReorderRowProps): ReactNode {
         disabled={!neighbour}
         onPress={() => {
           if (neighbour) swapShareActions(action, neighbour);
-          announce(t('moved', { name, position: targetIndex + 1, total: actions.length }));
+          announceMessage(t('moved', { name, position: targetIndex + 1, total: actions.length }));
         }}
       />
     );

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { refreshLibrary } from '@/hooks/libraryRefresh';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { pressButton } from '../../../test/ui/render';
 import { createDevice, renderWithLibrary } from '../../../test/ui/renderWithLibrary';
 import { ResetScreen } from './ResetScreen';
@@ -23,7 +23,7 @@ async function openConfirmation() {
 
 test('the outcome is announced', async () => {
   await openConfirmation();
-  expect(announce).toHaveBeenCalledWith('1 article becomes unread again');
+  expect(announceMessage).toHaveBeenCalledWith('1 article becomes unread again');
 });
 
 test('a change queued while the confirmation is open is not reset', async () => {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { useNetworkStore } from '@/stores/networkStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { useSystemAccessibilityStore } from '@/stores/systemAccessibilityStore';
@@ -39,7 +39,7 @@ describe('the toolbars', () => {
     await pressButton('Archive');
 
     expect(await screen.findByRole('button', { name: 'Unarchive' })).toBeTruthy();
-    expect(announce).toHaveBeenCalledWith('Archived');
+    expect(announceMessage).toHaveBeenCalledWith('Archived');
   });
 
   test("add the article's feed to Must Read", async () => {

@@ -8,7 +8,7 @@ import { useLiveArticle, useOpeningRecord } from '@/hooks/useReaderArticle';
 import { useReaderMode } from '@/hooks/useReaderMode';
 import { useReaderScroll } from '@/hooks/useReaderScroll';
 import { useScreenReader } from '@/hooks/useScreenReader';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useTheme } from '@/theme';
 import { ShareSheet } from '../share/ShareSheet';
@@ -26,7 +26,7 @@ import { ToolbarInsetsContext } from './WebPage';
 function useStepAnnouncement({ id, title, feedTitle }: ArticleSummary): void {
   const announcedIdRef = useRef(id);
   useEffect(() => {
-    if (announcedIdRef.current !== id) announce(title || feedTitle);
+    if (announcedIdRef.current !== id) announceMessage(title || feedTitle);
     announcedIdRef.current = id;
   }, [id, title, feedTitle]);
 }

@@ -5,7 +5,7 @@ import { useAccounts } from '@/hooks/useAccounts';
 import type { ArticleSequence } from '@/hooks/useArticleSequence';
 import { useMarkArticles } from '@/hooks/useMarkArticles';
 import { useSetMustRead } from '@/hooks/useSetMustRead';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { playHaptic } from '@/services/haptics';
 import { openContentLink } from '@/services/share/appLinks';
 import type { ColorName } from '@/theme';
@@ -62,7 +62,7 @@ export function useReaderActions(
   function markArticle(kind: typeof readKind | typeof starKind, result: string): void {
     markArticles({ articleIds: [article.id], kind });
     playHaptic('selection');
-    announce(result);
+    announceMessage(result);
   }
 
   return {

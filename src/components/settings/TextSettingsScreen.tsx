@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { SPACE, useTheme } from '@/theme';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE, type FontId } from '@/theme/typography';
@@ -25,7 +25,7 @@ export function TextSettingsScreen(): ReactNode {
 
   const setTextSize = (textSize: number): void => {
     updateSettings({ textSize });
-    announce(t('sizeValue', { size: textSize }));
+    announceMessage(t('sizeValue', { size: textSize }));
   };
 
   return (

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { router } from 'expo-router';
 import { saveSearch } from '@/db/savedSearches';
 import { refreshLibrary } from '@/hooks/libraryRefresh';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { updateSettings } from '@/stores/settingsStore';
 import { setSourcesMode, useSourcesLayoutStore } from '@/stores/sourcesLayoutStore';
 import { setPremiumStatus } from '../../../test/ui/billing';
@@ -62,7 +62,7 @@ describe('screen reader', () => {
     await runNamedAction('Tech', 'Add to Must Read');
 
     expect(await findControl('Chips, 2 unread, Must Read')).toBeTruthy();
-    expect(announce).toHaveBeenCalledWith('Added Tech to Must Read');
+    expect(announceMessage).toHaveBeenCalledWith('Added Tech to Must Read');
   });
 
   test('a folder collapses by a named action, and reports that state', async () => {
@@ -143,7 +143,7 @@ test('a folder created in unread mode is shown', async () => {
   await submitName('Folder name', 'Art');
 
   expect(await findControl('Art, 0 unread, folder')).toBeTruthy();
-  expect(announce).toHaveBeenCalledWith('Created “Art”, local only until it holds a feed.');
+  expect(announceMessage).toHaveBeenCalledWith('Created “Art”, local only until it holds a feed.');
 });
 
 test('the keyboard selection moves on when its row is marked read and hidden', async () => {

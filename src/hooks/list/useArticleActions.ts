@@ -5,7 +5,7 @@ import type { ArticleSummary } from '@/domain/articles';
 import type { MarkKind } from '@/domain/changes';
 import { i18n } from '@/locales';
 import { getWordingContext } from '@/locales/articleText';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { openArticle } from '@/services/articleRoutes';
 import { openInBrowser } from '@/services/browser';
 import { playHaptic } from '@/services/haptics';
@@ -33,7 +33,7 @@ export function useArticleActions(list: ArticleListStore, isReadLater: boolean):
   function markArticle(articleId: number, kind: MarkKind): void {
     if (kind === 'unread') list.setState((state) => ({ keptUnreadIds: [...state.keptUnreadIds, articleId] }));
     markArticles({ articleIds: [articleId], kind });
-    announce(i18n.t(`list:result.${kind}`, getWordingContext(isReadLater)));
+    announceMessage(i18n.t(`list:result.${kind}`, getWordingContext(isReadLater)));
   }
 
   const runAction: RunArticleAction = (action, article) => {

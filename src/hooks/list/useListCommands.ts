@@ -2,7 +2,7 @@ import type { ArticleAction } from '@/domain/articleActions';
 import { NEXT_FILTER } from '@/domain/listView';
 import type { Source } from '@/domain/scope';
 import { i18n } from '@/locales';
-import { announce } from '@/services/announce';
+import { announceMessage } from '@/services/announce';
 import { showErrorToast } from '@/services/errorToast';
 import { goBack } from '@/services/navigation';
 import { openList } from '@/services/openList';
@@ -88,12 +88,12 @@ export function useListCommands({ model, viewport, isInTab, runAction }: ListCom
     cycleFilter() {
       const filter = NEXT_FILTER[view.filter];
       setPreferences({ filter });
-      announce(i18n.t(`list:filter.${filter}`));
+      announceMessage(i18n.t(`list:filter.${filter}`));
     },
     toggleOrder() {
       const order = view.order === 'newest' ? 'oldest' : 'newest';
       setPreferences({ order });
-      announce(i18n.t(`list:order.${order}`));
+      announceMessage(i18n.t(`list:order.${order}`));
     },
   });
 }
