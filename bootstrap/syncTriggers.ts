@@ -5,6 +5,7 @@ import { getAppOptions } from '@/services/appOptions';
 import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
 import { useNetworkStore } from '@/stores/networkStore';
 import { useSettingsStore } from '@/stores/settingsStore';
+import { sendPendingSignOuts } from '@/sync/accounts';
 
 /** Leaves the database to the first screen's queries. */
 const LAUNCH_SYNC_DELAY_MS = 750;
@@ -12,7 +13,10 @@ const LAUNCH_SYNC_DELAY_MS = 750;
 /** Syncs on launch, on return to the app, on reconnect, and when the backend URL changes. */
 export function watchSyncTriggers(runtime: Runtime): void {
   const { engine, reportError } = runtime;
-  const syncAutomatically = (): void => void engine.syncAllAccounts('automatic');
+  const syncAutomatically = (): void => {
+    void engine.syncAllAccounts('automatic');
+    sendPendingSignOuts(runtime).catch(reportError);
+  };
 
   setTimeout(syncAutomatically, LAUNCH_SYNC_DELAY_MS);
   AppState.addEventListener('change', (state) => {

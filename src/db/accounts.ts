@@ -46,3 +46,11 @@ export function requestFullCheck(db: Database, accountId: number): Promise<void>
 export async function deleteAccount(db: Database, accountId: number): Promise<void> {
   await db.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
+
+export function listPendingSignOuts(db: Database): Promise<Tables['pendingSignOuts'][]> {
+  return db.selectFrom('pendingSignOuts').selectAll().execute();
+}
+
+export async function deletePendingSignOut(db: Database, accountId: number): Promise<void> {
+  await db.deleteFrom('pendingSignOuts').where('accountId', '=', accountId).execute();
+}

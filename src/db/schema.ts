@@ -153,6 +153,8 @@ interface BulkMarksTable {
 
 export interface Tables {
   accounts: AccountsTable;
+  /** Removed accounts whose credentials a backend still holds. A trigger adds the row. */
+  pendingSignOuts: { accountId: number };
   folders: FoldersTable;
   feeds: FeedsTable;
   articles: ArticlesTable;

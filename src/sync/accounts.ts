@@ -1,6 +1,14 @@
 import type { ServiceId, SessionResponse } from '@riffle/contract';
 
-import { deleteAccount, getAccount, insertAccount, listAccounts, updateAccount } from '@/db/accounts';
+import {
+  deleteAccount,
+  deletePendingSignOut,
+  getAccount,
+  insertAccount,
+  listAccounts,
+  listPendingSignOuts,
+  updateAccount,
+} from '@/db/accounts';
 import type { Account } from '@/domain/accounts';
 
 import type { SyncEnvironment } from './environment';
@@ -74,16 +82,29 @@ export async function signInAgain(
   await storeSession(environment, account, session);
 }
 
+/** Returns whether the backend has deleted the account's credentials. If not, it is asked again later. */
+async function revokeRemovedAccount(environment: AccountEnvironment, accountId: number): Promise<boolean> {
+  const { db, tokens } = environment;
+  // There is no token reference after a change of backend; the former one holds the credentials.
+  const tokenRef = await tokens.getToken(`account-${accountId}`);
+  if (tokenRef === null || !(await revokeSession(environment, tokenRef))) return false;
+  await tokens.deleteToken(`account-${accountId}`);
+  await deletePendingSignOut(db, accountId);
+  return true;
+}
+
+/** Completes the sign-out of accounts that were removed while the backend was out of reach. */
+export async function sendPendingSignOuts(environment: AccountEnvironment): Promise<void> {
+  for (const { accountId } of await listPendingSignOuts(environment.db))
+    await revokeRemovedAccount(environment, accountId);
+}
+
 /** Works offline too; `isRevoked` tells whether the backend has deleted the account's credentials. */
 export async function removeAccount(
   environment: AccountEnvironment,
   accountId: number,
 ): Promise<{ isRevoked: boolean }> {
-  const tokenRef = await environment.tokens.getToken(`account-${accountId}`);
   const account = await getAccount(environment.db, accountId);
   await deleteAccount(environment.db, accountId);
-  await environment.tokens.deleteToken(`account-${accountId}`);
-  // A synced account has no token reference after a change of backend; the former one holds its credentials.
-  if (tokenRef === null) return { isRevoked: account?.service === 'local' };
-  return { isRevoked: await revokeSession(environment, tokenRef) };
+  return { isRevoked: account?.service === 'local' || (await revokeRemovedAccount(environment, accountId)) };
 }

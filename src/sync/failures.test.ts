@@ -3,7 +3,7 @@ import { FailureError } from '@/domain/failures';
 import { findSyncIssues } from '@/domain/queueSummary';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { createSyncedDevice } from '../../test/library/fixtures';
-import { AccountMismatchError, removeAccount, signInAgain } from './accounts';
+import { AccountMismatchError, removeAccount, sendPendingSignOuts, signInAgain } from './accounts';
 
 async function createQueuedRead(failureStatus: 401 | 429 | 500 | null) {
   const setup = await createSyncedDevice(['A']);
@@ -194,4 +194,16 @@ test('removing an account whose credentials are on another backend does not clai
   await device.runtime.tokens.deleteToken(`account-${accountId}`);
 
   expect(await removeAccount(device.runtime, accountId)).toEqual({ isRevoked: false });
+});
+
+test('an account removed while the backend is down is signed out later, once', async () => {
+  const { device, backend, accountId } = await createQueuedRead(500);
+  await removeAccount(device.runtime, accountId);
+  backend.failureStatus = null;
+  backend.requests.length = 0;
+
+  await sendPendingSignOuts(device.runtime);
+  await sendPendingSignOuts(device.runtime);
+
+  expect(backend.listBodies('signOut')).toEqual([{ tokenRef: 'freshrss:reader' }]);
 });

@@ -14,6 +14,11 @@ export const INITIAL_SCHEMA: readonly string[] = [
     lastFullCheckAt integer
   )`,
 
+  `create table pendingSignOuts (accountId integer primary key)`,
+  `create trigger queueSignOut after delete on accounts when old.service != 'local' begin
+    insert into pendingSignOuts values (old.id);
+  end`,
+
   `create table folders (
     id integer primary key autoincrement,
     accountId integer not null references accounts on delete cascade,
