@@ -62,14 +62,15 @@ test('Back from an article that is still in view moves nothing', async ({ page, 
 });
 
 for (const [name, restartApp] of [
-  ['relaunch', relaunch],
+  ['relaunch', relaunchApp],
   ['browser reload', (page: Page) => page.reload()],
 ] as const) {
   test(`after a ${name} in the reader, Next and Back use the same unread view`, async ({ page, backend }) => {
     await openSeededList(page, backend, buildArticles('Story', 60));
     await scrollToArticle(page, 'Story 45');
+    const rowTestId = await getArticleRow(page, 'Story 46').getAttribute('data-testid');
     await readOnTo(page, 45, 46);
-    await expect(page).toHaveURL(/\/article\//);
+    await page.waitForURL(({ pathname }) => pathname === rowTestId!.replace('article-row-', '/article/'));
 
     await restartApp(page);
 
