@@ -76,7 +76,7 @@ export async function countNewArticles(db: Database, scope: Scope): Promise<numb
       union select id from articles where feedId in ${addedFeedIds}
       union select id from articles where ${hasReturned}
     ) cross join articles using (id)
-    where ${FILTER_CONDITIONS[scope.filter]} and +feedId in ${sourceFeedIds} and ${buildContentCondition(scope)}
+    where ${FILTER_CONDITIONS[scope.filter]} and +feedId in ${sourceFeedIds} and +(${buildContentCondition(scope)})
   `.execute(db);
   return rows[0]?.newCount ?? 0;
 }

@@ -5,6 +5,8 @@ import { migrateDatabase } from './migrations';
 import type { Database, Tables } from './schema';
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  // Several article bodies fit a page of this size, and a bulk mark takes fewer writes.
+  await driver.query('pragma page_size = 16384', []);
   await driver.query('pragma journal_mode = wal', []);
   await driver.query('pragma synchronous = normal', []);
   await driver.query('pragma cache_size = -32768', []);

@@ -32,7 +32,8 @@ async function hasMissingRows(
     hasMore && lastArticle ? buildPositionCondition('above', lastArticle, scope.order) : sql`true`;
   const missingCount = await countArticlesWhere(
     db,
-    sql`isRead = 0 and readRevision > ${scope.revision} and ${buildNotReturnedCondition(scope)}
+    sql`(select revision from counters) > ${scope.revision}
+      and isRead = 0 and readRevision > ${scope.revision} and ${buildNotReturnedCondition(scope)}
       and ${buildScopeCondition(scope)} and ${isInRange} and id not in ${toSqlList(articles.map(({ id }) => id))}`,
   );
   return missingCount > 0;

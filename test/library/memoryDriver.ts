@@ -5,9 +5,10 @@ import { runWasmQuery } from '@/db/drivers/wasmQuery';
 const sqlite = initializeSqlite();
 
 export async function openMemoryDriver(): Promise<SqlDriver & { close(): void }> {
-  const database = new (await sqlite).oo1.DB(':memory:');
+  const { capi, oo1 } = await sqlite;
+  const database = new oo1.DB(':memory:');
   return {
-    query: async (sql, parameters) => runWasmQuery(database, sql, parameters),
+    query: async (sql, parameters) => runWasmQuery({ capi, database }, sql, parameters),
     close: () => database.close(),
   };
 }

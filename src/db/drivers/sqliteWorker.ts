@@ -1,7 +1,7 @@
 // The browser's database worker. `scripts/preparePublic.ts` bundles it to `public/sqlite/worker.js`.
-import initializeSqlite, { type Database as WasmDatabase } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
 
-import { runWasmQuery } from './wasmQuery';
+import { runWasmQuery, type WasmConnection } from './wasmQuery';
 import type { QueryMessage, WorkerMessage } from './workerMessages';
 
 /** TypeScript's DOM library omits this method, which exists only in workers. */
@@ -59,27 +59,27 @@ async function waitForPoolFiles(): Promise<void> {
   }
 }
 
-async function openWasmDatabase(): Promise<WasmDatabase> {
+async function openWasmDatabase(): Promise<WasmConnection> {
   if (!isSecureContext) throw new Error('Browser storage needs an https:// or localhost address.');
   const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock().then(waitForPoolFiles)]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY });
   const database = new pool.OpfsSAHPoolDb('/riffle.db');
   // This build has no shared memory, so write-ahead logging needs exclusive locking.
   database.exec('pragma locking_mode = exclusive');
-  return database;
+  return { capi: sqlite.capi, database };
 }
 
-function answerQuery(database: WasmDatabase, { sql, parameters }: QueryMessage): void {
+function answerQuery(connection: WasmConnection, { sql, parameters }: QueryMessage): void {
   try {
-    sendMessage({ type: 'result', result: runWasmQuery(database, sql, parameters) });
+    sendMessage({ type: 'result', result: runWasmQuery(connection, sql, parameters) });
   } catch (error) {
     sendMessage({ type: 'error', message: String(error) });
   }
 }
 
 openWasmDatabase().then(
-  (database) => {
-    self.onmessage = (event: MessageEvent<QueryMessage>) => answerQuery(database, event.data);
+  (connection) => {
+    self.onmessage = (event: MessageEvent<QueryMessage>) => answerQuery(connection, event.data);
     sendMessage({ type: 'opened' });
   },
   (error: unknown) => sendMessage({ type: 'error', message: String(error) }),
