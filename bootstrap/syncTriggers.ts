@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
+import { addTopicListener, scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
 import type { Runtime } from '@/hooks/useRuntime';
 import { getAppOptions } from '@/services/appOptions';
 import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
@@ -30,7 +30,8 @@ export function watchSyncTriggers(runtime: Runtime): void {
     if (settings.apiUrl !== previous.apiUrl) void engine.syncAllAccounts('manual');
   });
 
-  engine.addListener('pulled', () => void cacheMustReadThumbnails(runtime));
+  // Pulls and membership changes both write to the tree. The listener runs after the screens have reloaded.
+  addTopicListener(['tree'], () => void cacheMustReadThumbnails(runtime));
 
   const { push } = getAppOptions();
   push?.onMessage(() => scheduleLibraryRefresh(['accounts', 'articles']));

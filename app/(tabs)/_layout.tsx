@@ -9,7 +9,7 @@ import { useSyncIssueCount } from '@/hooks/useQueue';
 /** A component of its own, so that a changing count does not re-render the navigator. */
 function ConnectedTabBar(props: BottomTabBarProps): ReactNode {
   const hasAccount = Boolean(useFeedAccounts()?.length);
-  const mustReadCount = useMustReadCount();
+  const mustReadCount = useMustReadCount() ?? 0;
   const issueCount = useSyncIssueCount();
   return <TabBar {...props} hasAccount={hasAccount} mustReadCount={mustReadCount} issueCount={issueCount} />;
 }

@@ -1,6 +1,6 @@
 import type { Expression, SqlBool } from 'kysely';
 
-import type { ArticleFilter, Scope, SmartView } from '@/domain/scope';
+import type { ArticleFilter, Scope } from '@/domain/scope';
 
 import { sql } from './kysely';
 import type { Database, Json } from './schema';
@@ -8,7 +8,8 @@ import { buildContentCondition, buildNotReturnedCondition, buildScopeCondition }
 import { selectSourceFeedIds } from './sourceFeeds';
 import { parseJson, toSqlList } from './sqlHelpers';
 
-const SMART_VIEWS: readonly SmartView[] = ['all', 'mustRead', 'highFrequency', 'lowFrequency'];
+/** Must Read has a count of its own, so that a change of its members leaves these counts as they are. */
+const SMART_VIEWS = ['all', 'highFrequency', 'lowFrequency'] as const;
 
 const FILTER_CONDITIONS: Record<ArticleFilter, Expression<SqlBool>> = {
   all: sql`true`,
@@ -19,7 +20,7 @@ const FILTER_CONDITIONS: Record<ArticleFilter, Expression<SqlBool>> = {
 export interface UnreadCounts {
   /** A feed with no unread article is absent. */
   byFeedId: Record<number, number>;
-  bySmartView: Record<SmartView, number>;
+  bySmartView: Record<(typeof SMART_VIEWS)[number], number>;
 }
 
 export async function countArticlesWhere(db: Database, condition: Expression<SqlBool>): Promise<number> {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createSyncedDevice } from '../../test/library/fixtures';
-import { getUnreadCounts } from './articleCounts';
 import { setFeedsMustRead, setFoldersMustRead } from './mustRead';
+import { countUnreadMustRead } from './mustReadView';
 
 const MUST_READ = { source: { kind: 'mustRead' } } as const;
 
@@ -156,7 +156,7 @@ test('the count equals the list through random membership changes, marks and syn
 
       const list = await device.listArticles(MUST_READ);
       expect(list).toEqual((await device.listArticles()).filter((article) => article.isMustRead));
-      expect((await getUnreadCounts(device.db)).bySmartView.mustRead).toBe(list.length);
+      expect(await countUnreadMustRead(device.db)).toBe(list.length);
     }
   });
 

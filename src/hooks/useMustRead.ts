@@ -39,14 +39,14 @@ export function useMustReadStatus(): MustReadStatus | undefined {
   }, [accounts, feeds, pendingChanges, pullingAccountIds, isOnline, now]);
 }
 
-export function useMustReadCount(): number {
-  const { data } = useLibraryQuery({
+/** Returns `undefined` while loading. */
+export function useMustReadCount(): number | undefined {
+  return useLibraryQuery({
     queryKey: ['mustRead', 'count'],
     topics: ['articles', 'tree'],
     read: countUnreadMustRead,
     subscribed: useIsFocused(),
-  });
-  return data ?? 0;
+  }).data;
 }
 
 /** Returns `undefined` while loading. */

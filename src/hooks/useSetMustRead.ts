@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { setMustRead } from '@/db/mustRead';
 import type { MembershipTargets } from '@/domain/mustReadMembership';
 import { playHaptic } from '@/services/haptics';
-import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
 import { showToast } from '@/stores/toastStore';
 import { useLibraryMutation } from './useLibraryMutation';
-import { useRuntime } from './useRuntime';
 
 export interface MembershipChange {
   targets: MembershipTargets;
@@ -18,14 +16,12 @@ export interface MembershipChange {
 /** Adds feeds and folders to Must Read or removes them, and confirms that with a toast. */
 export function useChangeMembership(): (change: MembershipChange) => void {
   const { t } = useTranslation('mustRead');
-  const runtime = useRuntime();
   return useLibraryMutation({
     topics: ['tree'],
     write: ({ db }, { targets, isMustRead }: MembershipChange) => setMustRead(db, targets, isMustRead),
     onSuccess(_result, { name, isMustRead }) {
       playHaptic('success');
       showToast({ message: t(isMustRead ? 'toast.added' : 'toast.removed', { name }) });
-      if (isMustRead) void cacheMustReadThumbnails(runtime);
     },
   }).mutate;
 }

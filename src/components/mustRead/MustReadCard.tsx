@@ -8,7 +8,7 @@ import { SelectablePressable } from '@/components/selection/SelectablePressable'
 import type { ArticleSummary } from '@/domain/articles';
 import { listProblems } from '@/domain/mustReadStatus';
 import { useAccounts } from '@/hooks/useAccounts';
-import { useMustReadHeadlines, useMustReadStatus } from '@/hooks/useMustRead';
+import { useMustReadCount, useMustReadHeadlines, useMustReadStatus } from '@/hooks/useMustRead';
 import { describeCaveats, describeLastCheck } from '@/locales/describeCaveats';
 import { formatAge, formatNumber } from '@/locales/format';
 import { RADIUS, SPACE, useTheme } from '@/theme';
@@ -21,11 +21,12 @@ interface CardSummary {
   note?: { icon: IconName; text: string };
 }
 
-function useCardSummary(hasUnread: boolean): CardSummary {
+function useCardSummary(unreadCount: number | undefined): CardSummary {
   const { t } = useTranslation('mustRead');
   const accounts = useAccounts() ?? [];
   const status = useMustReadStatus();
-  if (!status) return {};
+  if (!status || unreadCount === undefined) return {};
+  const hasUnread = unreadCount > 0;
   if (status.feedCount === 0) {
     return { heading: t('card.invitationTitle'), note: { icon: 'add-circle', text: t('card.invitation') } };
   }
@@ -47,10 +48,12 @@ function getHeadline({ title, excerpt, feedTitle }: ArticleSummary): string {
   return title || excerpt || feedTitle;
 }
 
-export function MustReadCard({ unreadCount }: { unreadCount: number }): ReactNode {
+export function MustReadCard(): ReactNode {
   const { t } = useTranslation(['mustRead', 'sources']);
   const { colors } = useTheme();
-  const { heading, note } = useCardSummary(unreadCount > 0);
+  const loadedCount = useMustReadCount();
+  const { heading, note } = useCardSummary(loadedCount);
+  const unreadCount = loadedCount ?? 0;
   const articles = useMustReadHeadlines() ?? [];
   const spokenParts = [
     t('title'),

@@ -16,7 +16,7 @@ export function MustReadEmptyState({ status }: { status: MustReadStatus }): Reac
   const accounts = useAccounts() ?? [];
   const fixes = useCaveatFixes(status.caveats);
   // The list is about to reopen with the articles that have arrived.
-  if (useMustReadCount() > 0) return null;
+  if (useMustReadCount() !== 0) return null;
 
   if (status.caveats.length === 0) {
     return (

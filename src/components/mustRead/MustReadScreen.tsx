@@ -17,7 +17,7 @@ const SOURCE: Source = { kind: 'mustRead' };
 export function MustReadScreen(): ReactNode {
   const { t } = useTranslation('mustRead');
   const status = useMustReadStatus();
-  const unreadCount = useMustReadCount();
+  const unreadCount = useMustReadCount() ?? 0;
   const hasFeeds = status !== undefined && status.feedCount > 0;
   const problems = hasFeeds && unreadCount > 0 ? listProblems(status) : [];
 

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/primitives/Icon';
 import { IconDisc } from '@/components/primitives/IconDisc';
 import { Text } from '@/components/primitives/Text';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
-import type { SmartView } from '@/domain/scope';
+import type { UnreadCounts } from '@/db/articleCounts';
 import { useGate, type Gate } from '@/hooks/useGate';
 import { formatNumber } from '@/locales/format';
 import { openList } from '@/services/openList';
@@ -86,7 +86,7 @@ function Tile({ tileKey, unreadCount, gate }: TileProps): ReactNode {
   );
 }
 
-export function SmartViewTiles({ counts }: { counts: Record<SmartView, number> }): ReactNode {
+export function SmartViewTiles({ counts }: { counts: UnreadCounts['bySmartView'] }): ReactNode {
   const hotLinksGate = useGate('hotLinks');
   const frequencyGate = useGate('frequencyViews');
   return (

@@ -106,7 +106,7 @@ export const SourceList = memo(function SourceList({
         ListHeaderComponent={
           <View style={styles.header}>
             <SyncBanner />
-            <MustReadCard unreadCount={counts.bySmartView.mustRead} />
+            <MustReadCard />
             <SmartViewTiles counts={counts.bySmartView} />
             {searches.length > 0 && <SavedSearches searches={searches} />}
             {rows.length > 0 && <TreeHeading />}
