@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
-import type { ArticleSummary } from '@/domain/articles';
 import { listProblems } from '@/domain/mustReadStatus';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useMustReadCount, useMustReadHeadlines, useMustReadStatus } from '@/hooks/useMustRead';
+import { getHeadline } from '@/locales/articleText';
 import { describeCaveats, describeLastCheck } from '@/locales/describeCaveats';
 import { formatAge, formatNumber } from '@/locales/format';
 import { RADIUS, SPACE, useTheme } from '@/theme';
@@ -42,10 +42,6 @@ function useCardSummary(unreadCount: number | undefined): CardSummary {
     heading: t('status.caughtUp'),
     note: { icon: 'checkmark-circle', text: describeLastCheck(status) },
   };
-}
-
-function getHeadline({ title, excerpt, feedTitle }: ArticleSummary): string {
-  return title || excerpt || feedTitle;
 }
 
 export function MustReadCard(): ReactNode {

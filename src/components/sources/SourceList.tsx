@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { memo, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/accounts/SyncBanner';
@@ -77,9 +77,11 @@ export const SourceList = memo(function SourceList({
   searches,
 }: SourceListProps): ReactNode {
   const layout = useSourcesLayoutStore();
+  // A change of the tree can touch every row, so they render without holding up the header or a touch.
+  const deferredBranches = useDeferredValue(branches);
   const rows = useMemo(
-    () => listTreeRows(branches, counts.byFeedId, layout),
-    [branches, counts.byFeedId, layout],
+    () => listTreeRows(deferredBranches, counts.byFeedId, layout),
+    [deferredBranches, counts.byFeedId, layout],
   );
   const listRef = useRef<FlashListRef<TreeRow>>(null);
   const headerKeys = [MUST_READ_CARD_KEY, ...TILE_KEYS, ...searches.map(getSearchKey)];
