@@ -1,6 +1,6 @@
 import { createDialect } from './dialect';
 import type { SqlDriver } from './driver';
-import { Kysely } from './kysely';
+import { Kysely, sql } from './kysely';
 import { migrateDatabase } from './migrations';
 import type { Database, Tables } from './schema';
 
@@ -13,4 +13,9 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.query('pragma foreign_keys = on', []);
   await migrateDatabase(driver);
   return new Kysely<Tables>({ dialect: createDialect(driver) });
+}
+
+/** Empties the write-ahead log, so that neither the next bulk mark nor the next launch has to. */
+export async function checkpointDatabase(db: Database): Promise<void> {
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

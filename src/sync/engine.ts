@@ -1,4 +1,5 @@
 import { listAccounts } from '@/db/accounts';
+import { checkpointDatabase } from '@/db/database';
 import { pruneLibrary } from '@/db/retention';
 import { indexNextBatch } from '@/db/searchIndex';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
@@ -43,6 +44,7 @@ export class SyncEngine {
       const { db, getRetentionDays, getTime, notifyChange } = this.environment;
       await pruneLibrary(db, getRetentionDays(), getTime());
       while (await indexNextBatch(db)) notifyChange(['search']);
+      await checkpointDatabase(db);
     },
     () => undefined,
   );
