@@ -14,7 +14,6 @@ import { MailModule } from './mail/mail.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import type { ServerOptions } from './options.ts';
 import { RateLimitGuard } from './rateLimit/rateLimit.guard.ts';
-import { RateLimiter } from './rateLimit/rateLimiter.ts';
 import { SessionModule } from './session/session.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 
@@ -23,7 +22,6 @@ import { SyncModule } from './sync/sync.module.ts';
   controllers: [HealthController],
   providers: [
     ExpirySweeper,
-    RateLimiter,
     { provide: APP_FILTER, useClass: ErrorFilter },
     { provide: APP_PIPE, useClass: ValidationPipe },
     // Guards run in this order; a per-device rate limit needs the authenticated device.

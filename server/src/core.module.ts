@@ -8,8 +8,16 @@ import { ContentFetcher } from './outbound/contentFetcher.ts';
 import { OutboundClient } from './outbound/outboundClient.ts';
 import { OutboundGuard } from './outbound/outboundGuard.ts';
 import { ParserPool } from './parsing/parserPool.ts';
+import { RateLimiter } from './rateLimit/rateLimiter.ts';
 
-const SHARED_PROVIDERS = [CredentialStore, OutboundGuard, OutboundClient, ContentFetcher, ParserPool];
+const SHARED_PROVIDERS = [
+  CredentialStore,
+  OutboundGuard,
+  OutboundClient,
+  ContentFetcher,
+  ParserPool,
+  RateLimiter,
+];
 
 /** Makes the options, the repositories and `SHARED_PROVIDERS` injectable everywhere. */
 @Module({})

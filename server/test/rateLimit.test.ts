@@ -36,6 +36,12 @@ test('the default limits stop a flood of registrations', async () => {
   expect(await countStatuses(299, () => device.post('/devices'))).toEqual({ 200: 239, 429: 60 });
 });
 
+test('a flood of unknown tokens is stopped', async () => {
+  const { server } = await startServerForTest({ rateLimits: { tokenLookup: 3 } });
+  const sendUnknownToken = (index: number) => sendRequest(createDeviceClient(server.url, `unknown-${index}`));
+  expect(await countStatuses(5, sendUnknownToken)).toEqual({ 401: 3, 429: 2 });
+});
+
 test('a refusal says when to retry', async () => {
   const { device } = await startServerForTest({ rateLimits: { register: 1 } });
   const { body, headers } = await device.post('/devices');

@@ -30,7 +30,7 @@ export class DeviceGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<DeviceRequest>();
     const address = request.ip ?? '';
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const deviceId = token && (await this.devices.findDeviceId(token));
+    const deviceId = token && (await this.devices.findDeviceId(token, address));
     if (!deviceId) throw new ApiError('device_unknown', 'The bearer token is missing or unknown.');
     request.caller = { deviceId, address };
     return true;

@@ -4,6 +4,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { LRUCache } from 'lru-cache';
 import type { Repository } from 'typeorm';
 import { Device } from '../database/entities.ts';
+import { RateLimiter } from '../rateLimit/rateLimiter.ts';
 
 const TOKEN_BYTES = 32;
 /** `seen_at` is rewritten at most this often, so that most requests write nothing. */
@@ -12,14 +13,20 @@ const TOUCH_INTERVAL_MS = 86_400_000;
 @Injectable()
 export class DevicesService {
   /** A burst of requests from one device costs one query. An unknown token is not cached. */
-  private readonly idsByTokenHash = new LRUCache<string, string>({
+  private readonly idsByTokenHash = new LRUCache<string, string, { address: string }>({
     max: 10_000,
     ttl: 10_000,
     ignoreFetchAbort: true,
-    fetchMethod: (tokenHash) => this.touchDevice(tokenHash),
+    fetchMethod: async (tokenHash, _staleId, { context: caller }) => {
+      await this.rateLimiter.countRequest('tokenLookup', caller);
+      return this.touchDevice(tokenHash);
+    },
   });
 
-  constructor(@InjectRepository(Device) private readonly devices: Repository<Device>) {}
+  constructor(
+    @InjectRepository(Device) private readonly devices: Repository<Device>,
+    private readonly rateLimiter: RateLimiter,
+  ) {}
 
   /** Returns the new device's bearer token, of which only the hash is stored. */
   async registerDevice(): Promise<string> {
@@ -28,8 +35,8 @@ export class DevicesService {
     return token;
   }
 
-  findDeviceId(token: string): Promise<string | undefined> {
-    return this.idsByTokenHash.fetch(hash('sha256', token));
+  findDeviceId(token: string, address: string): Promise<string | undefined> {
+    return this.idsByTokenHash.fetch(hash('sha256', token), { context: { address } });
   }
 
   private async touchDevice(tokenHash: string): Promise<string | undefined> {

@@ -1,10 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
+import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import { DataSource } from 'typeorm';
 import { deriveKey } from '../credentials/encryption.ts';
 import { ApiError } from '../http/apiError.ts';
 import { SERVER_OPTIONS, type ServerOptions } from '../options.ts';
+import { RATE_LIMITS, type RateLimitName } from './rateLimits.ts';
 
 const LEASES_PER_WINDOW = 100;
 
@@ -25,6 +27,11 @@ interface Lease {
   renewal?: Promise<void>;
 }
 
+/** One IPv6 subscriber controls a whole /64, so its addresses count as one. */
+function getSubscriberPrefix(address: string): string {
+  return ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : 'unknown';
+}
+
 /**
  * Fixed-window counters, shared by all instances through PostgreSQL. An instance reserves a hundredth of the
  * limit at a time and spends it from memory, so a burst needs few queries and a refused flood needs none.
@@ -39,13 +46,18 @@ export class RateLimiter {
 
   constructor(
     private readonly dataSource: DataSource,
-    @Inject(SERVER_OPTIONS) options: ServerOptions,
+    @Inject(SERVER_OPTIONS) private readonly options: ServerOptions,
   ) {
     this.hmacKey = deriveKey(options.secret, 'rate counters');
   }
 
-  /** Throws `rate_limited` once `key` has had `limit` requests in the current window. */
-  async countRequest(key: string, limit: number, windowSeconds: number): Promise<void> {
+  /** Throws `rate_limited` once `caller` has reached the limit `name` in the current window. */
+  async countRequest(name: RateLimitName, caller: { address: string; deviceId?: string }): Promise<void> {
+    const { windowSeconds, per } = RATE_LIMITS[name];
+    const limit = this.options.rateLimits?.[name] ?? RATE_LIMITS[name].limit;
+    const subject =
+      per === 'device' && caller.deviceId ? caller.deviceId : getSubscriberPrefix(caller.address);
+    const key = `${name}:${subject}`;
     const lease = this.leases.memo(key);
     while (lease.remainingCount === 0 || lease.expiresAt <= Date.now()) {
       const retryAfterSeconds = Math.ceil((lease.expiresAt - Date.now()) / 1000);

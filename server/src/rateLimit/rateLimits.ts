@@ -10,6 +10,8 @@ interface RateLimitRule {
 
 export const RATE_LIMITS = {
   register: { limit: 240, windowSeconds: 3600, per: 'address' },
+  /** A known token is looked up six times a minute by each instance; an unknown one, on every request. */
+  tokenLookup: { limit: 6000, windowSeconds: 60, per: 'address' },
   signIn: { limit: 60, windowSeconds: 300, per: 'address' },
   mail: { limit: 60, windowSeconds: 3600, per: 'address' },
   page: { limit: 300, windowSeconds: 60, per: 'device' },
