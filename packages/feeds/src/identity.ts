@@ -1,4 +1,5 @@
 import type { FeedItem, SourceItem } from './formats/types.ts';
+import { groupBy } from './groupBy.ts';
 
 /** What the store holds of an item. For a pruned item, `id` alone is enough. */
 export interface StoredItem {
@@ -51,17 +52,6 @@ function getBaseId({ id }: StoredItem): string {
 
 function qualifyId(item: StoredItem, qualifier: string): string {
   return getBaseId(item) + QUALIFIER_SEPARATOR + hashText(`${item.id}\n${qualifier}`);
-}
-
-function groupBy<Value>(values: Value[], getKey: (value: Value) => string): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
 }
 
 function findCollisions<Item extends StoredItem>(items: Item[]): Item[][] {
