@@ -15,7 +15,7 @@ export interface ArticleContent {
   author: string | null;
   excerpt: string;
   imageUrl: string | null;
-  contentHash: number;
+  detailsHash: number;
   baseUrl: string | null;
   contentHtml: string;
   links: OutboundLink[];
@@ -33,7 +33,7 @@ export interface HeldArticle {
   id: number;
   remoteId: string;
   publishedAt: number;
-  contentHash: number;
+  detailsHash: number;
   /** The confirmed values. */
   read: Flag;
   starred: Flag;
@@ -52,7 +52,7 @@ export async function findHeldArticles(
       'id',
       'remoteId',
       'publishedAt',
-      'contentHash',
+      'detailsHash',
       'confirmedRead as read',
       'confirmedStarred as starred',
     ])

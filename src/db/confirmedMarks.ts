@@ -107,14 +107,20 @@ export async function listRemoteIds(db: Database, articleIds: readonly number[])
   return rows.map((row) => row.remoteId);
 }
 
-/** Leaves the stars of these articles to the device alone, and returns the ids of those that have one. */
-export async function detachStars(tx: Database, articleIds: readonly number[]): Promise<number[]> {
-  const rows = await tx
-    .updateTable('articles')
-    .set({ confirmedStarred: 0 })
-    .where('id', 'in', toSqlList(articleIds))
-    .where('isStarred', '=', 1)
-    .returning('id')
-    .execute();
+/**
+ * Leaves the stars or unread marks of these articles to the device alone, which takes them out of every comparison.
+ * Returns the ids of the articles that have such a mark.
+ */
+export async function detachMarks(
+  tx: Database,
+  field: MarkField,
+  articleIds: readonly number[],
+): Promise<number[]> {
+  const { confirmed, visible } = MARK_COLUMNS[field];
+  const { rows } = await sql<{ id: number }>`
+    update articles set ${confirmed} = ${toFlag(!LISTED_VALUE[field])}
+    where id in ${toSqlList(articleIds)} and ${visible} = ${toFlag(LISTED_VALUE[field])}
+    returning id
+  `.execute(tx);
   return rows.map((row) => row.id);
 }

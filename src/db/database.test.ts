@@ -4,8 +4,17 @@ import { openMemoryDriver } from '../../test/library/memoryDriver';
 import { listAccounts } from './accounts';
 import { openDatabase } from './database';
 import { migrateDatabase } from './migrations';
+import { INITIAL_SCHEMA } from './migrations/001-initial';
 
 const FIRST_MIGRATION = ['create table notes (text)', "insert into notes values ('kept')"];
+const VERSION_1_ROWS = [
+  "insert into accounts (service, username, userId) values ('local', '', '')",
+  "insert into feeds (accountId, confirmed, title, feedUrl, urlKey) values (1, '{}', 'News', '', '')",
+  `insert into articles (
+    accountId, feedId, publishedAt, arrivedAt, remoteHash, isRead, confirmedRead, isStarred, confirmedStarred
+  ) values (1, 1, 0, 0, 0, 0, 0, 0, 0)`,
+  "insert into articleDetails (articleId, remoteId, title, excerpt, contentHash) values (1, 'a', 'Kept', '', 42)",
+];
 
 test('a later migration keeps the rows of an earlier version', async () => {
   const driver = await openMemoryDriver();
@@ -43,4 +52,15 @@ test("a rollback does not undo another caller's write", async () => {
   await Promise.allSettled([failingTransaction, addLocalAccount({ db })]);
 
   expect(await listAccounts(db)).toHaveLength(1);
+});
+
+test('a library of format version 1 opens with its articles', async () => {
+  const driver = await openMemoryDriver();
+  await migrateDatabase(driver, [[...INITIAL_SCHEMA, ...VERSION_1_ROWS]]);
+
+  const db = await openDatabase(driver);
+
+  expect(await db.selectFrom('articleDetails').select(['title', 'detailsHash']).execute()).toEqual([
+    { title: 'Kept', detailsHash: 42 },
+  ]);
 });

@@ -6,6 +6,7 @@ import { MARK_COLUMNS } from './markColumns';
 import { deletePendingChanges, insertChange, rejectChange } from './pendingChanges';
 import { MARK_STATE, type Database } from './schema';
 import { runInTransaction, toFlag, toSqlList } from './sqlHelpers';
+import { insertUnverifiedUnreadMarks } from './unverifiedUnreadMarks';
 
 /** Neighbouring changes of one kind and one account, sent together. */
 export interface MarkGroup {
@@ -52,6 +53,7 @@ export async function acknowledgeMarks(tx: Database, group: MarkGroup, articleId
       ${changeId} = iif(${isInGroup}, null, ${changeId})
     where id in ${toSqlList(articleIds)} and ${state} = ${MARK_STATE.sent}
   `.execute(tx);
+  if (group.kind === 'unread') await insertUnverifiedUnreadMarks(tx, articleIds);
 }
 
 /** Moves refused articles to a rejected change of their own, so that the rest of the group flows on. */

@@ -107,7 +107,8 @@ interface ArticleDetailsTable {
   author: string | null;
   excerpt: string;
   imageUrl: string | null;
-  contentHash: number;
+  /** Covers `title`, `url` and `author`. */
+  detailsHash: number;
 }
 
 interface ArticleBodiesTable {
@@ -164,6 +165,8 @@ export interface Tables {
   articleSearch: { rowid: number; text: string };
   prunedArticles: { feedId: number; remoteId: string };
   pendingChanges: PendingChangesTable;
+  /** Unread marks that a service has accepted since its unread list was last compared. */
+  unverifiedUnreadMarks: { articleId: number };
   resetReceipts: ResetReceiptsTable;
   bulkMarks: BulkMarksTable;
   savedSearches: { id: Generated<number>; query: string; source: Json<Source> };

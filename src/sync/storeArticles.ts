@@ -49,7 +49,7 @@ function buildContent(article: IncomingArticle, ageMs: number): ArticleContent {
     author: article.author,
     excerpt: summary.excerpt,
     imageUrl: resolveHttpUrl(article.imageUrl, article.baseUrl) ?? summary.imageUrl,
-    contentHash: hashDetails(article),
+    detailsHash: hashDetails(article),
     baseUrl: article.baseUrl,
     contentHtml: article.contentHtml,
     links: ageMs <= HOT_LINK_WINDOW_MS ? selectOutboundLinks(summary.links, article) : [],
@@ -79,7 +79,7 @@ async function storeChunk(
       // A missing or future date becomes the time first seen.
       const publishedAt = Math.min(article.publishedAt ?? now, now);
       added.push({ ...article, publishedAt, content: buildContent(article, now - publishedAt) });
-    } else if (held.contentHash !== hashDetails(article) || heldBodies.get(held.id) !== article.contentHtml) {
+    } else if (held.detailsHash !== hashDetails(article) || heldBodies.get(held.id) !== article.contentHtml) {
       edited.push({ articleId: held.id, content: buildContent(article, now - held.publishedAt) });
     }
   }

@@ -1,8 +1,9 @@
 import type { SqlDriver } from '../driver';
 import { INITIAL_SCHEMA } from './001-initial';
+import { UNVERIFIED_UNREAD_MARKS } from './002-unverified-unread-marks';
 
 /** `pragma user_version` holds how many of these have run. A released migration never changes. */
-const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA, UNVERIFIED_UNREAD_MARKS];
 
 export async function migrateDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<void> {
   const { rows } = await driver.query('pragma user_version', []);

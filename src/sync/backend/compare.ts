@@ -4,6 +4,7 @@ import { getAccount, updateAccount } from '@/db/accounts';
 import { findHeldArticles } from '@/db/articleStorage';
 import {
   confirmMarks,
+  detachMarks,
   findUnlistedArticleIds,
   getConfirmedChecksums,
   LISTED_VALUE,
@@ -11,6 +12,7 @@ import {
   type BucketListing,
 } from '@/db/confirmedMarks';
 import { runInTransaction, toFlag } from '@/db/sqlHelpers';
+import { clearUnverifiedUnreadMarks, findUnverifiedUnreadMarks } from '@/db/unverifiedUnreadMarks';
 import type { MarkField } from '@/domain/changes';
 import { splitIntoChunks } from '@/domain/collections';
 import { DAY_MS } from '@/domain/time';
@@ -22,15 +24,26 @@ import { deleteRemoteArticles, fetchArticlesById } from './remoteArticles';
 const FULL_CHECK_INTERVAL_MS = DAY_MS;
 const BUCKETS_PER_TRANSACTION = 16;
 
+/** A service accepts an unread mark on an article that it has purged, but never lists that article. */
+async function keepUnreadMarksOfPurgedArticles(run: BackendRun, unlistedIds: number[]): Promise<void> {
+  const { db, account } = run;
+  const remoteIds = await listRemoteIds(db, await findUnverifiedUnreadMarks(db, unlistedIds));
+  const purgedArticles = await findHeldArticles(db, account.id, await fetchArticlesById(run, remoteIds));
+  const purgedIds = [...purgedArticles.values()].map((article) => article.id);
+  await detachMarks(db, 'read', purgedIds);
+}
+
 /**
- * An article also leaves a list when the service deletes it. Where that must not be taken for an unstar or an
- * archive, the articles are requested first.
+ * An article also leaves a list when the service deletes it. Where that must not be taken for an unstar, an archive
+ * or the reversal of an unread mark, the articles are requested first.
  */
 async function confirmUnlisted(run: BackendRun, field: MarkField, listing: BucketListing): Promise<void> {
   const { db, account } = run;
+  const unlistedIds = await findUnlistedArticleIds(db, account.id, field, listing);
   if (field === 'starred' || run.service.kind === 'readLater') {
-    const remoteIds = await listRemoteIds(db, await findUnlistedArticleIds(db, account.id, field, listing));
-    await deleteRemoteArticles(run, await fetchArticlesById(run, remoteIds));
+    await deleteRemoteArticles(run, await fetchArticlesById(run, await listRemoteIds(db, unlistedIds)));
+  } else {
+    await keepUnreadMarksOfPurgedArticles(run, unlistedIds);
   }
   await runInTransaction(db, async (tx) =>
     confirmMarks(
@@ -100,6 +113,7 @@ export async function compareWithService(run: BackendRun): Promise<void> {
     ...(await applyDifference(run, 'read', unreadChecksums.length, unread)),
     ...(await applyDifference(run, 'starred', starredChecksums.length, starred)),
   ]);
+  if (unread?.isComplete) await clearUnverifiedUnreadMarks(db, account.id);
   if (!isFullCheck) return;
   // After a truncated list, the check is backdated, so that the next pull repeats it.
   const isComplete = unread?.isComplete !== false && starred?.isComplete !== false;

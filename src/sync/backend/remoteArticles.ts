@@ -1,7 +1,7 @@
 import { MAX_ARTICLE_IDS, type RemoteArticle, type RemoteArticleState } from '@riffle/contract';
 
 import { deleteArticles, findHeldArticles } from '@/db/articleStorage';
-import { confirmMarks, detachStars } from '@/db/confirmedMarks';
+import { confirmMarks, detachMarks } from '@/db/confirmedMarks';
 import { findFeedsByRemoteId, insertHiddenFeed } from '@/db/feeds';
 import { runInTransaction, toFlag } from '@/db/sqlHelpers';
 import { MARKS } from '@/domain/changes';
@@ -88,7 +88,9 @@ export async function deleteRemoteArticles(run: BackendRun, remoteIds: readonly 
   await runInTransaction(run.db, async (tx) => {
     const heldArticles = await findHeldArticles(tx, run.account.id, remoteIds);
     const articleIds = [...heldArticles.values()].map((article) => article.id);
-    const keptIds = new Set(run.service.kind === 'feedSync' ? await detachStars(tx, articleIds) : []);
+    const keptIds = new Set(
+      run.service.kind === 'feedSync' ? await detachMarks(tx, 'starred', articleIds) : [],
+    );
     await deleteArticles(
       tx,
       articleIds.filter((id) => !keptIds.has(id)),
