@@ -64,6 +64,7 @@ export function createAppConfig(repositoryPath: string): ExpoConfig {
         'android.permission.USE_FINGERPRINT',
       ],
     },
+    experiments: { reactCompiler: true },
     web: { bundler: 'metro', output: 'single', favicon: getIconPath('default-rounded') },
     plugins: [
       // Mods run in reverse order, so these two see what the plugins below have written.

@@ -30,6 +30,13 @@ function createProject(platform) {
       '^@sqlite.org/sqlite-wasm$': '<rootDir>/test/ui/sqliteWasm.js',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
+    transform: {
+      // The app's own files pass through the React Compiler, as they do in a build.
+      '^(?!.*/node_modules/).+\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '<rootDir>/test/ui/environment.js',

@@ -1,5 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { SECOND_MS } from '@/domain/time';
+import { useSyncExternalStore } from 'react';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useRuntime } from './useRuntime';
 
 const TICK_INTERVAL_MS = 15 * SECOND_MS;
@@ -9,9 +9,13 @@ function subscribeToTicks(listener: () => void): () => void {
   return () => clearInterval(interval);
 }
 
-/** Returns the time, rounded up to a second, and renders again often enough for text that shows minutes. */
-export function useCurrentTime(): number {
+/** Returns the time, rounded up to `resolutionMs`, and renders again often enough for text that shows minutes. */
+export function useCurrentTime(resolutionMs = SECOND_MS): number {
   const { getTime } = useRuntime();
-  const getSnapshot = useCallback(() => Math.ceil(getTime() / SECOND_MS) * SECOND_MS, [getTime]);
-  return useSyncExternalStore(subscribeToTicks, getSnapshot);
+  return useSyncExternalStore(subscribeToTicks, () => Math.ceil(getTime() / resolutionMs) * resolutionMs);
+}
+
+/** For ages, which need no more than one render a minute. */
+export function useCurrentMinute(): number {
+  return useCurrentTime(MINUTE_MS);
 }

@@ -12,7 +12,7 @@ import type { ArticleSummary } from '@/domain/articles';
 import { FailureError, OFFLINE_FAILURE } from '@/domain/failures';
 import { runAfterPaint } from '@/services/afterPaint';
 import { showErrorToast } from '@/services/errorToast';
-import { useUiStore } from '@/stores/uiStore';
+import { getReadingArticleId } from '@/stores/uiStore';
 import { scheduleLibraryRefresh } from './libraryRefresh';
 import { queryClient } from './queryClient';
 import { useLibraryQuery } from './useLibraryQuery';
@@ -69,7 +69,7 @@ async function markOpened({ db, engine, getTime }: Runtime, articleId: number): 
 
 /** Records each article shown, after its paint. The one resumed after a relaunch was recorded before it. */
 export function useOpeningRecord(articleId: number): void {
-  const recordedIdRef = useRef(useUiStore.getState().reading?.articleId);
+  const recordedIdRef = useRef(getReadingArticleId());
   const runtime = useRuntime();
 
   useEffect(() => {

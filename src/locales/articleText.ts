@@ -14,14 +14,14 @@ export function getHeadline({ title, excerpt }: Pick<ArticleSummary, 'title' | '
 }
 
 /** What a screen reader says for a list row. */
-export function describeArticle(article: ArticleSummary, isReadLater: boolean): string {
+export function describeArticle(article: ArticleSummary, isReadLater: boolean, now: number): string {
   return [
     getHeadline(article),
     i18n.t(article.isRead ? 'list:row.read' : 'list:row.unread', getWordingContext(isReadLater)),
     article.isStarred && i18n.t('list:row.starred'),
     article.isMustRead && i18n.t('list:row.mustRead'),
     article.feedTitle,
-    formatAge(article.publishedAt, 'long'),
+    formatAge(article.publishedAt, 'long', now),
   ]
     .filter(Boolean)
     .join(', ');

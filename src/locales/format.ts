@@ -14,8 +14,8 @@ type AgeStyle = 'short' | 'long' | 'duration';
 
 const numberFormat = new Intl.NumberFormat(i18n.language);
 
-/** Formats the time since `timestamp` (epoch milliseconds) in its largest whole unit. */
-export function formatAge(timestamp: number, style: AgeStyle = 'short', now: number = Date.now()): string {
+/** Formats the time from `timestamp` to `now` (epoch milliseconds) in its largest whole unit. */
+export function formatAge(timestamp: number, style: AgeStyle, now: number): string {
   for (const [unit, unitMs] of AGE_UNITS) {
     const count = Math.floor((now - timestamp) / unitMs);
     if (count < 1) continue;

@@ -53,3 +53,7 @@ export function getReadingOffset(articleId: number): number {
   const reading = pendingChanges.reading ?? useUiStore.getState().reading;
   return reading?.articleId === articleId ? reading.scrollOffset : 0;
 }
+
+export function getReadingArticleId(): number | undefined {
+  return useUiStore.getState().reading?.articleId;
+}

@@ -25,6 +25,7 @@ interface ArticleRowProps {
   article: ArticleSummary;
   layout: ListLayout;
   isReadLater: boolean;
+  now: number;
   list: ArticleListStore;
   onAction: RunArticleAction;
 }
@@ -33,6 +34,7 @@ export const ArticleRow = memo(function ArticleRow({
   article,
   layout,
   isReadLater,
+  now,
   list,
   onAction,
 }: ArticleRowProps): ReactNode {
@@ -57,7 +59,7 @@ export const ArticleRow = memo(function ArticleRow({
           <Pressable
             {...pressProps}
             ref={rowRef}
-            label={describeArticle(article, isReadLater)}
+            label={describeArticle(article, isReadLater, now)}
             accessibilityActions={
               IS_WEB
                 ? undefined
@@ -74,7 +76,7 @@ export const ArticleRow = memo(function ArticleRow({
               isHighlighted && !IS_WEB && [styles.ring, { outlineColor: colors.accentText }],
             ]}
           >
-            <ArticleSummaryView article={article} layout={layout} />
+            <ArticleSummaryView article={article} layout={layout} now={now} />
           </Pressable>
           <Pressable
             label={i18n.t('list:action.openMenu')}

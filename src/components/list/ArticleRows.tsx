@@ -6,6 +6,7 @@ import type { ArticleSummary } from '@/domain/articles';
 import type { ListViewport } from '@/hooks/list/listViewport';
 import type { RunArticleAction } from '@/hooks/list/useArticleActions';
 import { useMarkOnScroll } from '@/hooks/list/useMarkOnScroll';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import type { SourceDetails } from '@/hooks/useSourceDetails';
 import { showErrorToast } from '@/services/errorToast';
 import type { ArticleListStore } from '@/stores/articleListStore';
@@ -47,6 +48,7 @@ export function ArticleRows({
   const generation = useStore(list, (state) => state.generation);
   const initialIndex = useStore(list, (state) => state.initialIndex);
   const layout = useSettingsStore((state) => state.layout);
+  const now = useCurrentMinute();
   const refreshControl = useRefreshControl(isSyncing, startSync);
   const markPassedRows = useMarkOnScroll(list, details);
   const { isReadLater } = details;
@@ -54,9 +56,16 @@ export function ArticleRows({
 
   const renderRow = useCallback<ListRenderItem<ArticleSummary>>(
     ({ item }) => (
-      <ArticleRow article={item} layout={layout} isReadLater={isReadLater} list={list} onAction={onAction} />
+      <ArticleRow
+        article={item}
+        layout={layout}
+        isReadLater={isReadLater}
+        now={now}
+        list={list}
+        onAction={onAction}
+      />
     ),
-    [isReadLater, layout, list, onAction],
+    [isReadLater, layout, list, now, onAction],
   );
   // With the generation in the key, FlashList does not anchor a new scope to a row of the previous one.
   const getRowKey = useCallback(({ id }: ArticleSummary) => `${generation}:${id}`, [generation]);

@@ -29,14 +29,14 @@ const LAYOUT_METRICS = {
   headlines: { titleVariant: 'rowTitle', titleLines: 2, excerptLines: 0, imageSize: 0, imageRadius: 0 },
 } as const;
 
-/** The content of a list row. A read row loses its dot and dims, but keeps its font weight, so it never reflows. */
-export function ArticleSummaryView({
-  article,
-  layout,
-}: {
+interface ArticleSummaryViewProps {
   article: ArticleSummary;
   layout: ListLayout;
-}): ReactNode {
+  now: number;
+}
+
+/** The content of a list row. A read row loses its dot and dims, but keeps its font weight, so it never reflows. */
+export function ArticleSummaryView({ article, layout, now }: ArticleSummaryViewProps): ReactNode {
   const { colors, textSize } = useTheme();
   const { titleVariant, titleLines, excerptLines, imageSize, imageRadius } = LAYOUT_METRICS[layout];
   const { isRead, imageUrl } = article;
@@ -52,7 +52,7 @@ export function ArticleSummaryView({
         {article.isMustRead && <MustReadMark size={12} />}
         {article.isStarred && <Icon name="star" size={12} color="warning" />}
         <Text variant="caption" color="muted" style={styles.age}>
-          {formatAge(article.publishedAt)}
+          {formatAge(article.publishedAt, 'short', now)}
         </Text>
       </View>
       <View style={styles.body}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Feed } from '@/domain/tree';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { describeFailure } from '@/locales/describeError';
 import { formatAge } from '@/locales/format';
 import { SPACE } from '@/theme';
@@ -10,6 +11,7 @@ import { Notice } from '../primitives/Notice';
 /** Renders only while `feed` is failing. */
 export function FeedFailureNotice({ feed, onRetry }: { feed: Feed; onRetry(): void }): ReactNode {
   const { t } = useTranslation(['list', 'common']);
+  const now = useCurrentMinute();
   if (!feed.lastFailure) return null;
   const cause = describeFailure(feed.lastFailure);
   return (
@@ -20,7 +22,7 @@ export function FeedFailureNotice({ feed, onRetry }: { feed: Feed; onRetry(): vo
         message={
           feed.lastSuccessAt === null
             ? t('failure.noSuccess', { cause })
-            : t('failure.lastSuccess', { cause, age: formatAge(feed.lastSuccessAt, 'long') })
+            : t('failure.lastSuccess', { cause, age: formatAge(feed.lastSuccessAt, 'long', now) })
         }
         action={{ label: t('common:retry'), onPress: () => onRetry() }}
         testID="feed-failure-notice"

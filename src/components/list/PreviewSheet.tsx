@@ -5,6 +5,7 @@ import type { ArticleAction } from '@/domain/articleActions';
 import type { ArticleSummary } from '@/domain/articles';
 import type { RunArticleAction } from '@/hooks/list/useArticleActions';
 import { usePreviewText } from '@/hooks/list/usePreviewText';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { getHeadline } from '@/locales/articleText';
 import { formatAge } from '@/locales/format';
 import { RADIUS, SPACE } from '@/theme';
@@ -32,6 +33,7 @@ export function PreviewSheet({
   onAction,
 }: PreviewSheetProps): ReactNode {
   const { t } = useTranslation('list');
+  const now = useCurrentMinute();
   const previewText = usePreviewText(article.id) ?? article.excerpt;
   const closeThenRun = useCloseThenRun(onClose);
   const bindAction = (action: ArticleAction) => (): void => closeThenRun(() => onAction(action, article));
@@ -66,7 +68,7 @@ export function PreviewSheet({
             {article.feedTitle}
           </Text>
           <Text color="muted" numberOfLines={1}>
-            {[formatAge(article.publishedAt, 'long'), article.author].filter(Boolean).join(' · ')}
+            {[formatAge(article.publishedAt, 'long', now), article.author].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BulkMark } from '@/db/bulkMarks';
 import { useUndoBulkMark } from '@/hooks/useBulkMark';
 import { useCommands } from '@/hooks/useCommands';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { useMarkHistory } from '@/hooks/useMarkOptions';
 import { formatAge } from '@/locales/format';
 import { SPACE } from '@/theme';
@@ -17,10 +18,11 @@ import { Text } from '../primitives/Text';
 
 function HistoryRow({ mark, onUndo }: { mark: BulkMark; onUndo(): void }): ReactNode {
   const { t } = useTranslation(['marking', 'common']);
+  const now = useCurrentMinute();
   const { selection } = mark;
   const entry = t('history.entry', { count: mark.articleCount, title: mark.scopeTitle });
   const range = t(`selection.${selection.kind === 'olderThan' ? selection.age : selection.kind}`);
-  const detail = `${range} · ${formatAge(mark.createdAt, 'long')}`;
+  const detail = `${range} · ${formatAge(mark.createdAt, 'long', now)}`;
   return (
     <View testID="history-row" style={styles.row}>
       <View accessible style={styles.texts}>

@@ -7,6 +7,7 @@ import { Text } from '@/components/primitives/Text';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
 import { listProblems } from '@/domain/mustReadStatus';
 import { useAccounts } from '@/hooks/useAccounts';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { useMustReadCount, useMustReadHeadlines, useMustReadStatus } from '@/hooks/useMustRead';
 import { getHeadline } from '@/locales/articleText';
 import { describeCaveats, describeLastCheck } from '@/locales/describeCaveats';
@@ -23,6 +24,7 @@ interface CardSummary {
 
 function useCardSummary(unreadCount: number | undefined): CardSummary {
   const { t } = useTranslation('mustRead');
+  const now = useCurrentMinute();
   const accounts = useAccounts() ?? [];
   const status = useMustReadStatus();
   if (!status || unreadCount === undefined) return {};
@@ -33,19 +35,20 @@ function useCardSummary(unreadCount: number | undefined): CardSummary {
   const caveats = hasUnread ? listProblems(status) : status.caveats;
   if (caveats.length > 0) {
     const text = t(hasUnread ? 'status.incomplete' : 'status.uncertain', {
-      caveats: describeCaveats(caveats, accounts),
+      caveats: describeCaveats(caveats, accounts, now),
     });
     return { note: { icon: listProblems(status).length > 0 ? 'warning' : 'sync', text } };
   }
   if (hasUnread) return {};
   return {
     heading: t('status.caughtUp'),
-    note: { icon: 'checkmark-circle', text: describeLastCheck(status) },
+    note: { icon: 'checkmark-circle', text: describeLastCheck(status, now) },
   };
 }
 
 export function MustReadCard(): ReactNode {
   const { t } = useTranslation(['mustRead', 'sources']);
+  const now = useCurrentMinute();
   const { colors } = useTheme();
   const loadedCount = useMustReadCount();
   const { heading, note } = useCardSummary(loadedCount);
@@ -100,7 +103,7 @@ export function MustReadCard(): ReactNode {
               {getHeadline(article)}
             </Text>
             <Text variant="caption" color="onAccentMuted">
-              {formatAge(article.publishedAt)}
+              {formatAge(article.publishedAt, 'short', now)}
             </Text>
           </View>
         ))}

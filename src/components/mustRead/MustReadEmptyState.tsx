@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/primitives/RowGroup';
 import { LinkRow } from '@/components/primitives/Rows';
 import { listProblems, type MustReadStatus } from '@/domain/mustReadStatus';
 import { useAccounts } from '@/hooks/useAccounts';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { useMustReadCount } from '@/hooks/useMustRead';
 import { describeCaveats, describeLastCheck } from '@/locales/describeCaveats';
 import { useCaveatFixes } from './useCaveatFixes';
@@ -13,6 +14,7 @@ import { useCaveatFixes } from './useCaveatFixes';
 /** Says "All caught up" only if that is known to be true; otherwise what is unknown, and how to resolve it. */
 export function MustReadEmptyState({ status }: { status: MustReadStatus }): ReactNode {
   const { t } = useTranslation('mustRead');
+  const now = useCurrentMinute();
   const accounts = useAccounts() ?? [];
   const fixes = useCaveatFixes(status.caveats);
   // The list is about to reopen with the articles that have arrived.
@@ -25,7 +27,7 @@ export function MustReadEmptyState({ status }: { status: MustReadStatus }): Reac
         icon="checkmark-done"
         tone="success"
         title={t('status.caughtUp')}
-        message={describeLastCheck(status)}
+        message={describeLastCheck(status, now)}
       />
     );
   }
@@ -35,7 +37,7 @@ export function MustReadEmptyState({ status }: { status: MustReadStatus }): Reac
       testID="must-read-empty"
       icon={hasProblems ? 'help' : 'sync'}
       tone={hasProblems ? 'warning' : 'accent'}
-      title={t('status.uncertain', { caveats: describeCaveats(status.caveats, accounts) })}
+      title={t('status.uncertain', { caveats: describeCaveats(status.caveats, accounts, now) })}
     >
       <View style={styles.fixes}>
         <RowGroup>

@@ -4,6 +4,7 @@ import type { MenuAction } from '@/components/primitives/MenuSheet';
 import type { AccountCaveat, Caveat, FeedCaveat } from '@/domain/mustReadStatus';
 import type { Feed } from '@/domain/tree';
 import { useAccounts } from '@/hooks/useAccounts';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getAccountName } from '@/locales/accountName';
 import { describeFeedFailure, joinPhrases } from '@/locales/describeCaveats';
@@ -15,6 +16,7 @@ const MAX_NAMED_FEEDS = 3;
 /** Returns the actions that resolve `caveats`. */
 export function useCaveatFixes(caveats: readonly Caveat[]): MenuAction[] {
   const { t } = useTranslation(['mustRead', 'common']);
+  const now = useCurrentMinute();
   const { engine } = useRuntime();
   const accounts = useAccounts() ?? [];
 
@@ -82,7 +84,7 @@ export function useCaveatFixes(caveats: readonly Caveat[]): MenuAction[] {
       ...fix,
       icon: 'warning',
       label: t('fix.retryFeed', { feed: feed.title }),
-      hint: describeFeedFailure(feed),
+      hint: describeFeedFailure(feed, now),
     }));
   }
 

@@ -5,6 +5,7 @@ import { Notice } from '@/components/primitives/Notice';
 import type { SheetProps } from '@/components/primitives/Sheet';
 import { getRowAccountId, getRowSource, isRowLocalOnly, type TreeRow } from '@/domain/sourceRows';
 import { getHost } from '@/domain/urls';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSourceTitle } from '@/hooks/useSourceDetails';
 import { describeFeedFailure } from '@/locales/describeCaveats';
@@ -18,7 +19,8 @@ export function RowMenu({
   const { engine } = useRuntime();
   const { listActions } = useRowActions();
   const title = useSourceTitle(getRowSource(row));
-  const failure = row.kind === 'feed' ? describeFeedFailure(row.feed) : undefined;
+  const now = useCurrentMinute();
+  const failure = row.kind === 'feed' ? describeFeedFailure(row.feed, now) : undefined;
 
   function retryFetch(): void {
     props.onClose();

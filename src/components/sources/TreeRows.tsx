@@ -17,6 +17,7 @@ import {
 } from '@/domain/sourceRows';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useAccountStatus } from '@/hooks/useAccountStatus';
+import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import { i18n } from '@/locales';
 import { getAccountName } from '@/locales/accountName';
 import { describeFeedFailure } from '@/locales/describeCaveats';
@@ -25,8 +26,8 @@ import { FeedMonogram } from './FeedMonogram';
 import { TreeRowFrame } from './TreeRowFrame';
 
 /** A collapsed row reports the failing feeds that it hides. */
-function describeRowFailure(row: TreeRow): string | undefined {
-  if (row.kind === 'feed') return describeFeedFailure(row.feed);
+function describeRowFailure(row: TreeRow, now: number): string | undefined {
+  if (row.kind === 'feed') return describeFeedFailure(row.feed, now);
   if (!row.isCollapsed || row.failingCount === 0) return undefined;
   return i18n.t('mustRead:caveat.failingFeeds', { count: row.failingCount });
 }
@@ -43,7 +44,7 @@ export function AccountTreeRow({ row }: { row: AccountRow }): ReactNode {
   const { account } = row.branch;
   const name = getAccountName(account, useAccounts() ?? []);
   const status = useAccountStatus(account);
-  const failure = describeRowFailure(row);
+  const failure = describeRowFailure(row, useCurrentMinute());
   return (
     <TreeRowFrame
       row={row}
@@ -67,7 +68,7 @@ export function FeedOrFolderRow({ row }: { row: FeedRow | FolderRow }): ReactNod
   const { isMustRead } = isFeed ? row.feed : getFolderMembership(row.branch);
   const isLocalOnly = isRowLocalOnly(row);
   const hasUnread = row.unreadCount > 0;
-  const failure = describeRowFailure(row);
+  const failure = describeRowFailure(row, useCurrentMinute());
   return (
     <TreeRowFrame
       row={row}

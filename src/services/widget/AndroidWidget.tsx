@@ -1,10 +1,11 @@
+// The library calls these components as plain functions, so they cannot use hooks, fragments or the React Compiler.
+'use no memo';
+
 import type { JSX } from 'react';
 import { FlexWidget, ImageWidget, ListWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 import { PALETTES, type ColorName } from '@/theme/palettes';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import type { WidgetArticle, WidgetSnapshot } from './widgetSnapshot';
-
-// The library calls these components as plain functions, so they cannot use hooks or fragments.
 
 type WidgetColors = Record<ColorName, HexColor>;
 
