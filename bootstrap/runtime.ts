@@ -1,6 +1,6 @@
 import { createBackendApi } from '@/api/createBackendApi';
 import { createTokenStore } from '@/api/tokenStore';
-import { openDatabase } from '@/db/database';
+import { connectDatabase } from '@/db/database';
 import { openDriver } from '@/db/drivers/openDriver';
 import { showErrorToast } from '@/services/errorToast';
 import { scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
@@ -13,15 +13,13 @@ import { waitForHydration } from '@/stores/hydration';
 import { isOnline, watchNetwork } from '@/stores/networkStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { SyncEngine } from '@/sync/engine';
-import { useStartupStore } from './startupStore';
+import { reportStartupFailure, useStartupStore } from './startupStore';
 
 async function createRuntime(): Promise<Runtime> {
   const onBlocked = (): void => useStartupStore.setState({ status: 'blocked' }, true);
-  const [db] = await Promise.all([
-    openDriver({ onBlocked }).then(openDatabase),
-    waitForHydration(),
-    watchNetwork(),
-  ]);
+  const [driver] = await Promise.all([openDriver({ onBlocked }), waitForHydration(), watchNetwork()]);
+  const { db, preparation } = connectDatabase(driver);
+  preparation.catch(reportStartupFailure);
   const getBaseUrl = (): string => getApiUrl() ?? '';
   const api = createBackendApi({ secrets: secretStore, getBaseUrl, isOnline });
   const environment: Omit<Runtime, 'engine'> = {

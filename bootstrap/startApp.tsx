@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { toFailure } from '@/domain/failures';
 import '@/locales';
 import { setAppOptions, type AppOptions } from '@/services/appOptions';
 import { watchEntitlement } from '@/services/entitlement';
@@ -9,22 +8,18 @@ import { prepareRestoration } from '@/services/restoration';
 import { watchSystemAccessibility } from '@/stores/systemAccessibilityStore';
 import { App } from './App';
 import { getRuntime } from './runtime';
-import { useStartupStore } from './startupStore';
+import { reportStartupFailure, reportStartupReady } from './startupStore';
 import { watchSyncTriggers } from './syncTriggers';
 import { defineHeadlessTasks, startSystemIntegration } from './systemIntegration';
 
-/** Opens everything that the routes need. It runs while fonts load. */
+/** Loads what the routes need before they mount. It does not wait for the database. */
 async function prepareApp(): Promise<void> {
-  try {
-    const [runtime] = await Promise.all([getRuntime(), watchSystemAccessibility()]);
-    await prepareRestoration(runtime.db);
-    watchEntitlement();
-    watchSyncTriggers(runtime);
-    startSystemIntegration(runtime);
-    useStartupStore.setState({ status: 'ready', runtime }, true);
-  } catch (error) {
-    useStartupStore.setState({ status: 'failed', message: toFailure(error).message }, true);
-  }
+  const [runtime] = await Promise.all([getRuntime(), watchSystemAccessibility()]);
+  prepareRestoration();
+  watchEntitlement();
+  watchSyncTriggers(runtime);
+  startSystemIntegration(runtime);
+  reportStartupReady(runtime);
 }
 
 export function startApp(options: AppOptions): void {
@@ -33,6 +28,6 @@ export function startApp(options: AppOptions): void {
   void preventAutoHideAsync();
   setAppOptions(options);
   defineHeadlessTasks();
-  void prepareApp();
+  prepareApp().catch(reportStartupFailure);
   registerRootComponent(App);
 }

@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { DeferredWhileCovered } from '@/components/navigation/DeferredWhileCovered';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TabScene } from '@/components/navigation/TabScene';
 import { useFeedAccounts } from '@/hooks/useAccounts';
@@ -19,7 +20,11 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <ConnectedTabBar {...props} />}
+      tabBar={(props) => (
+        <DeferredWhileCovered>
+          <ConnectedTabBar {...props} />
+        </DeferredWhileCovered>
+      )}
     />
   );
 }

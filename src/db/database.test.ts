@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { addLocalAccount } from '@/sync/accounts';
 import { openMemoryDriver } from '../../test/library/memoryDriver';
 import { listAccounts } from './accounts';
-import { openDatabase } from './database';
+import { connectDatabase } from './database';
 import { migrateDatabase } from './migrations';
 import { INITIAL_SCHEMA } from './migrations/001-initial';
 
@@ -39,11 +39,17 @@ test('a database from a newer build is refused', async () => {
   const driver = await openMemoryDriver();
   await driver.query('pragma user_version = 999', []);
 
-  await expect(openDatabase(driver)).rejects.toThrow('version 999');
+  await expect(connectDatabase(driver).preparation).rejects.toThrow('version 999');
+});
+
+test('a query sent before the migrations have run waits for them', async () => {
+  const { db } = connectDatabase(await openMemoryDriver());
+
+  expect(await listAccounts(db)).toEqual([]);
 });
 
 test("a rollback does not undo another caller's write", async () => {
-  const db = await openDatabase(await openMemoryDriver());
+  const { db } = connectDatabase(await openMemoryDriver());
   const failingTransaction = db.transaction().execute(async () => {
     await new Promise((resolve) => setImmediate(resolve));
     throw new Error('Rolled back.');
@@ -58,7 +64,7 @@ test('a library of format version 1 opens with its articles', async () => {
   const driver = await openMemoryDriver();
   await migrateDatabase(driver, [[...INITIAL_SCHEMA, ...VERSION_1_ROWS]]);
 
-  const db = await openDatabase(driver);
+  const { db } = connectDatabase(driver);
 
   expect(await db.selectFrom('articleDetails').select(['title', 'detailsHash']).execute()).toEqual([
     { title: 'Kept', detailsHash: 42 },

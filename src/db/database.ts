@@ -4,15 +4,27 @@ import { Kysely, sql } from './kysely';
 import { migrateDatabase } from './migrations';
 import type { Database, Tables } from './schema';
 
-export async function openDatabase(driver: SqlDriver): Promise<Database> {
+const PRAGMAS = [
   // Several article bodies fit a page of this size, and a bulk mark takes fewer writes.
-  await driver.query('pragma page_size = 16384', []);
-  await driver.query('pragma journal_mode = wal', []);
-  await driver.query('pragma synchronous = normal', []);
-  await driver.query('pragma cache_size = -32768', []);
-  await driver.query('pragma foreign_keys = on', []);
-  await migrateDatabase(driver);
-  return new Kysely<Tables>({ dialect: createDialect(driver) });
+  'page_size = 16384',
+  'journal_mode = wal',
+  'synchronous = normal',
+  'cache_size = -32768',
+  'foreign_keys = on',
+];
+
+async function prepareConnection(driver: SqlDriver): Promise<void> {
+  // The driver keeps the order, so these share one round trip.
+  await Promise.all([
+    ...PRAGMAS.map((pragma) => driver.query(`pragma ${pragma}`, [])),
+    migrateDatabase(driver),
+  ]);
+}
+
+/** Returns at once, so that screens can mount meanwhile. Queries on `db` wait for `preparation`, and fail with it. */
+export function connectDatabase(driver: SqlDriver): { db: Database; preparation: Promise<void> } {
+  const preparation = prepareConnection(driver);
+  return { db: new Kysely<Tables>({ dialect: createDialect(driver, preparation) }), preparation };
 }
 
 /** Empties the write-ahead log, so that neither the next bulk mark nor the next launch has to. */

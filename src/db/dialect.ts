@@ -47,10 +47,10 @@ class SharedConnection implements DatabaseConnection {
   }
 }
 
-function createSharedDriver(sqlDriver: SqlDriver): Driver {
+function createSharedDriver(sqlDriver: SqlDriver, preparation: Promise<void>): Driver {
   const acquireLock = createLock();
   return {
-    async init() {},
+    init: () => preparation,
     async destroy() {},
     acquireConnection: async () => new SharedConnection(sqlDriver, acquireLock),
     releaseConnection: async (connection: SharedConnection) => connection.releaseLock(),
@@ -67,9 +67,10 @@ function createSharedDriver(sqlDriver: SqlDriver): Driver {
   };
 }
 
-export function createDialect(sqlDriver: SqlDriver): Dialect {
+/** No query is sent before `preparation` has resolved. */
+export function createDialect(sqlDriver: SqlDriver, preparation = Promise.resolve()): Dialect {
   return {
-    createDriver: () => createSharedDriver(sqlDriver),
+    createDriver: () => createSharedDriver(sqlDriver, preparation),
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (database) => new SqliteIntrospector(database),

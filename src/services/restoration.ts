@@ -14,7 +14,7 @@ import {
 import type { ArticlePosition, Scope, Source } from '@/domain/scope';
 import { getSourceKey } from '@/domain/sourceKey';
 import { saveUiState, useUiStore } from '@/stores/uiStore';
-import { parseListParams } from './openList';
+import { parseListParams } from './listRoutes';
 
 export interface SuspendedList {
   scope: Scope;
@@ -36,7 +36,8 @@ async function canRestoreRoute(db: Database, route: SavedRoute): Promise<boolean
   return true;
 }
 
-async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
+/** Returns the saved routes up to the first whose source or article the library no longer holds. */
+export async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
   const { routes } = useUiStore.getState();
   const isOnSources = routes.every(({ pathname }) => pathname === SOURCES_PATH);
   if (isOnSources && (await listAccounts(db)).length === 0) return [{ pathname: '/accounts' }];
@@ -45,17 +46,14 @@ async function listRestorableRoutes(db: Database): Promise<SavedRoute[]> {
 }
 
 /** Saves `routes`, and drops the state of screens that are no longer among them. */
-function saveRoutes(routes: SavedRoute[]): void {
-  const isReading = routes.some(isReaderRoute);
-  saveUiState({
-    routes,
-    ...(!isReading && !hasListRoute(routes) && { scope: null, listPosition: null, reading: null }),
-  });
+export function saveRoutes(routes: SavedRoute[]): void {
+  if (routes.some(isReaderRoute) || hasListRoute(routes)) return saveUiState({ routes });
+  saveUiState({ routes, scope: null, listPosition: null, reading: null });
+  suspendedList = null;
 }
 
-/** Cuts the saved state down to what the library still holds. Call it once, before the routes mount. */
-export async function prepareRestoration(db: Database): Promise<void> {
-  saveRoutes(await listRestorableRoutes(db));
+/** Call it once, before the routes mount. */
+export function prepareRestoration(): void {
   const { routes, scope, listPosition } = useUiStore.getState();
   // A list left at its top has no position to lose, so it opens with the latest articles.
   const hasPosition = listPosition !== null || routes.some(isReaderRoute);

@@ -6,7 +6,7 @@ import { createTokenStore, type SecretStore } from '@/api/tokenStore';
 import { getAccount } from '@/db/accounts';
 import { listArticles } from '@/db/articleLists';
 import { markScopeRead } from '@/db/bulkMarks';
-import { openDatabase } from '@/db/database';
+import { connectDatabase } from '@/db/database';
 import type { SqlDriver } from '@/db/driver';
 import { listFeeds } from '@/db/feeds';
 import { listFolders } from '@/db/folders';
@@ -55,8 +55,10 @@ export class TestDevice {
   /** Starts the app's process. The database and the tokens outlive it. */
   async launch(driver = this.driver) {
     this.timers.clear();
+    const { db, preparation } = connectDatabase(driver);
+    await preparation;
     const environment: Omit<Runtime, 'engine'> = {
-      db: await openDatabase(driver),
+      db,
       api: this.api ?? this.backend,
       tokens: this.tokens,
       ...createDirectFeedClient(fetch),

@@ -7,11 +7,11 @@ import type { HotLink } from '@/domain/hotLinks';
 import { useCommands } from '@/hooks/useCommands';
 import { useGate } from '@/hooks/useGate';
 import { useHotLinkRanking } from '@/hooks/useHotLinkRanking';
+import { useOpenList } from '@/hooks/useOpenList';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useIsPulling } from '@/hooks/useSyncProgress';
 import { setDomainBlocked } from '@/services/blockList';
 import { openInBrowser } from '@/services/browser';
-import { openList } from '@/services/openList';
 import { SPACE } from '@/theme';
 import { LockedScreen } from '../premium/LockedScreen';
 import { ReadOnlyNotice } from '../premium/ReadOnlyNotice';
@@ -24,10 +24,6 @@ import { Screen, useBottomClearance } from '../primitives/Screen';
 import { RowsSkeleton } from '../skeletons/RowsSkeleton';
 import { formatPageAddress, HotLinkRow } from './HotLinkRow';
 
-function openDomainArticles({ domain }: HotLink): void {
-  openList({ source: { kind: 'hotDomain', domain }, filter: 'unread' });
-}
-
 function Ranking(): ReactNode {
   const { t } = useTranslation(['hotLinks', 'list']);
   const { engine } = useRuntime();
@@ -36,6 +32,9 @@ function Ranking(): ReactNode {
   const isPulling = useIsPulling();
   const paddingBottom = useBottomClearance();
   const [menuLink, setMenuLink] = useState<HotLink | null>(null);
+  const openList = useOpenList();
+  const openDomainArticles = ({ domain }: HotLink): void =>
+    openList({ source: { kind: 'hotDomain', domain }, filter: 'unread' });
   const syncAccounts = (): void => void engine.syncAllAccounts('manual');
   useCommands({ refresh: syncAccounts });
 

@@ -13,7 +13,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCommands } from '@/hooks/useCommands';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useSourceDetails } from '@/hooks/useSourceDetails';
-import type { ListTarget } from '@/services/openList';
+import type { ListTarget } from '@/services/listRoutes';
 import { MarkReadSheet } from '../marking/MarkReadSheet';
 import { ArticleRows } from './ArticleRows';
 import { ArticleSheets } from './ArticleSheets';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SOURCE_FEATURES } from '@/domain/listView';
 import { getFeatureAccess } from '@/domain/premium';
 import { useSourceDetails } from '@/hooks/useSourceDetails';
-import type { ListTarget } from '@/services/openList';
+import type { ListTarget } from '@/services/listRoutes';
 import { useEntitlementStore } from '@/stores/entitlementStore';
 import { LockedScreen } from '../premium/LockedScreen';
 import { EmptyState } from '../primitives/EmptyState';

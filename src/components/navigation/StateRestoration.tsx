@@ -1,15 +1,20 @@
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { isReaderRoute, SOURCES_PATH, toSavedRoute, type SavedRoute } from '@/domain/savedRoutes';
+import { useRuntime } from '@/hooks/useRuntime';
 import { resumeArticle } from '@/services/articleRoutes';
-import { discardSavedRoutes, saveVisitedRoute } from '@/services/restoration';
+import {
+  discardSavedRoutes,
+  listRestorableRoutes,
+  saveRoutes,
+  saveVisitedRoute,
+} from '@/services/restoration';
 import { useUiStore } from '@/stores/uiStore';
 
-function openSavedRoutes(launchRoute: SavedRoute): void {
-  const {
-    routes: [tab, ...screens],
-    reading,
-  } = useUiStore.getState();
+function openSavedRoutes(launchRoute: SavedRoute, routes: SavedRoute[]): void {
+  saveRoutes(routes);
+  const [tab, ...screens] = routes;
+  const { reading } = useUiStore.getState();
   if (launchRoute.pathname !== SOURCES_PATH) router.dismissAll();
   if (tab && tab.pathname !== SOURCES_PATH) router.navigate(tab.pathname);
   for (const route of screens) {
@@ -18,13 +23,12 @@ function openSavedRoutes(launchRoute: SavedRoute): void {
   }
 }
 
-function handleLaunch(launchRoute: SavedRoute): void {
-  const { routes } = useUiStore.getState();
-  if (launchRoute.pathname === SOURCES_PATH) return openSavedRoutes(launchRoute);
+function handleLaunch(launchRoute: SavedRoute, routes: SavedRoute[]): void {
+  if (launchRoute.pathname === SOURCES_PATH) return openSavedRoutes(launchRoute, routes);
   // A browser reloads on the top screen's own URL, with only Sources beneath it.
   if (JSON.stringify(launchRoute) === JSON.stringify(routes.at(-1))) {
     const lacksScreens = routes.slice(0, -1).some(({ pathname }) => pathname !== SOURCES_PATH);
-    if (lacksScreens) openSavedRoutes(launchRoute);
+    if (lacksScreens) openSavedRoutes(launchRoute, routes);
     return;
   }
   discardSavedRoutes();
@@ -36,17 +40,23 @@ export function StateRestoration(): null {
   const pathname = usePathname();
   const params = useGlobalSearchParams();
   const route = useMemo(() => toSavedRoute(pathname, params), [pathname, params]);
+  const { db, reportError } = useRuntime();
   const hasLaunched = useRef(false);
 
   useEffect(() => {
     if (hasLaunched.current) return saveVisitedRoute(route);
+    let isCurrent = true;
     // On Android the router reports the launch link one render after it mounts.
-    const timeout = setTimeout(() => {
+    const nextTask = new Promise((resolve) => setTimeout(resolve));
+    Promise.all([listRestorableRoutes(db), nextTask]).then(([routes]) => {
+      if (!isCurrent) return;
       hasLaunched.current = true;
-      handleLaunch(route);
-    });
-    return () => clearTimeout(timeout);
-  }, [route]);
+      handleLaunch(route, routes);
+    }, reportError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [db, reportError, route]);
 
   return null;
 }

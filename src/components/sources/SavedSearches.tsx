@@ -6,10 +6,10 @@ import { Text } from '@/components/primitives/Text';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
 import { SelectionContext } from '@/components/selection/selectionStore';
 import type { SavedSearch } from '@/db/savedSearches';
+import { useOpenList } from '@/hooks/useOpenList';
 import { useDeleteSavedSearch, useSavedSearchCounts } from '@/hooks/useSavedSearches';
 import { useSourceTitle } from '@/hooks/useSourceDetails';
 import { formatNumber } from '@/locales/format';
-import { openList } from '@/services/openList';
 import { RADIUS, SIZE, SPACE, useTheme } from '@/theme';
 import { AccessoryButton } from './AccessoryButton';
 
@@ -26,6 +26,7 @@ interface SearchChipProps {
 function SearchChip({ search, unreadCount, onDelete }: SearchChipProps): ReactNode {
   const { t } = useTranslation('sources');
   const { colors } = useTheme();
+  const openList = useOpenList();
   const { id, query, source } = search;
   const sourceTitle = useSourceTitle(source);
   const name =

@@ -8,8 +8,8 @@ import { Text } from '@/components/primitives/Text';
 import { SelectablePressable } from '@/components/selection/SelectablePressable';
 import type { UnreadCounts } from '@/db/articleCounts';
 import { useGate, type Gate } from '@/hooks/useGate';
+import { useOpenList } from '@/hooks/useOpenList';
 import { formatNumber } from '@/locales/format';
-import { openList } from '@/services/openList';
 import { RADIUS, SPACE, useTheme, type Tone } from '@/theme';
 
 export const TILE_KEYS = ['all', 'hotLinks', 'highFrequency', 'lowFrequency'] as const;
@@ -36,6 +36,7 @@ interface TileProps {
 function Tile({ tileKey, unreadCount, gate }: TileProps): ReactNode {
   const { t } = useTranslation(['sources', 'common']);
   const { colors } = useTheme();
+  const openList = useOpenList();
   const { fontScale } = useWindowDimensions();
   const { icon, tone, testID } = TILES[tileKey];
   const title = t(`tiles.${tileKey}`);

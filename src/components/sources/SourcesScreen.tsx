@@ -8,23 +8,21 @@ import { useAccounts } from '@/hooks/useAccounts';
 import { useUndoBulkMark } from '@/hooks/useBulkMark';
 import { useCommands } from '@/hooks/useCommands';
 import { useManualSync } from '@/hooks/useManualSync';
+import { useOpenList } from '@/hooks/useOpenList';
 import { useSavedSearches } from '@/hooks/useSavedSearches';
 import { useIsPulling } from '@/hooks/useSyncProgress';
 import { useUnreadCounts } from '@/hooks/useUnreadCounts';
-import { openList } from '@/services/openList';
 import { RowActionsProvider } from './RowActionsProvider';
 import { SourceList } from './SourceList';
 import { SourcesSkeleton } from './SourcesSkeleton';
-
-function openSearch(): void {
-  openList({ source: { kind: 'all' }, isSearching: true });
-}
 
 function HeaderButtons(): ReactNode {
   const { t } = useTranslation('sources');
   const { startSync } = useManualSync();
   const isPulling = useIsPulling();
   const undoBulkMark = useUndoBulkMark();
+  const openList = useOpenList();
+  const openSearch = (): void => openList({ source: { kind: 'all' }, isSearching: true });
   useCommands({ search: openSearch, refresh: startSync, undo: () => undoBulkMark() });
 
   return (

@@ -8,10 +8,10 @@ import { SelectablePressable } from '@/components/selection/SelectablePressable'
 import { SelectionContext } from '@/components/selection/selectionStore';
 import { closeSwipeRow } from '@/components/swipe/swipeStore';
 import { getRowSource, type TreeRow } from '@/domain/sourceRows';
+import { useOpenList } from '@/hooks/useOpenList';
 import { formatNumber } from '@/locales/format';
 import { playHaptic } from '@/services/haptics';
 import type { CommandHandlers } from '@/services/keyboard/commandRegistry';
-import { openList } from '@/services/openList';
 import { setRowsCollapsed } from '@/stores/sourcesLayoutStore';
 import { RADIUS, SIZE, SPACE, useTheme } from '@/theme';
 import { AccessoryButton } from './AccessoryButton';
@@ -36,6 +36,7 @@ interface TreeRowFrameProps {
 export function TreeRowFrame({ row, name, spokenDetails, leading, children }: TreeRowFrameProps): ReactNode {
   const { t } = useTranslation(['sources', 'common']);
   const { colors } = useTheme();
+  const openList = useOpenList();
   const { listActions, openSheet } = useRowActions();
   const selection = useContext(SelectionContext);
   const source = getRowSource(row);

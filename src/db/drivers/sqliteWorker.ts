@@ -2,35 +2,17 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 
 import { runWasmQuery, type WasmConnection } from './wasmQuery';
-import type { QueryMessage, WorkerMessage } from './workerMessages';
+import { acquireWebLock } from './webLock';
+import type { QueryMessage, ReplyMessage } from './workerMessages';
 
 /** TypeScript's DOM library omits this method, which exists only in workers. */
 type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<{ close(): void }> };
 
-const LOCK_NAME = 'riffle-database';
-/** A reload releases the previous page's lock well within this time. */
-const BLOCKED_NOTICE_DELAY_MS = 1000;
+/** A worker can outlive its page, so it holds a lock of its own. */
+const WORKER_LOCK_NAME = 'riffle-database';
 const POOL_DIRECTORY = 'riffle-database';
 const FILE_PROBE_ATTEMPTS = 100;
 const FILE_PROBE_DELAY_MS = 50;
-
-function sendMessage(message: WorkerMessage): void {
-  self.postMessage(message);
-}
-
-/** The storage backend allows one connection, so the lock is held until the worker ends. */
-async function acquireDatabaseLock(): Promise<void> {
-  const noticeTimer = setTimeout(() => sendMessage({ type: 'blocked' }), BLOCKED_NOTICE_DELAY_MS);
-  await new Promise<void>((resolve, reject) => {
-    navigator.locks
-      .request(LOCK_NAME, () => {
-        resolve();
-        return new Promise<never>(() => {});
-      })
-      .catch(reject);
-  });
-  clearTimeout(noticeTimer);
-}
 
 /** Rejects if another worker holds any file under `directory`. */
 async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
@@ -43,7 +25,7 @@ async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
 }
 
 /**
- * A closing page can release its lock before its files, and SQLite deletes the pool's directory when it
+ * A closing worker can release its lock before its files, and SQLite deletes the pool's directory when it
  * fails to open one of them. So the pool is installed only once every file is free.
  */
 async function waitForPoolFiles(): Promise<void> {
@@ -59,28 +41,32 @@ async function waitForPoolFiles(): Promise<void> {
   }
 }
 
+const initialization = initializeSqlite();
+
 async function openWasmDatabase(): Promise<WasmConnection> {
-  if (!isSecureContext) throw new Error('Browser storage needs an https:// or localhost address.');
-  const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock().then(waitForPoolFiles)]);
+  const [sqlite] = await Promise.all([
+    initialization,
+    acquireWebLock(WORKER_LOCK_NAME).then(waitForPoolFiles),
+  ]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY });
   const database = new pool.OpfsSAHPoolDb('/riffle.db');
   // This build has no shared memory, so write-ahead logging needs exclusive locking.
   database.exec('pragma locking_mode = exclusive');
-  return { capi: sqlite.capi, database };
+  return { sqlite, database };
 }
 
-function answerQuery(connection: WasmConnection, { sql, parameters }: QueryMessage): void {
+function sendReply(reply: ReplyMessage): void {
+  self.postMessage(reply);
+}
+
+let connection: Promise<WasmConnection> | undefined;
+
+self.onmessage = async ({ data: { sql, parameters } }: MessageEvent<QueryMessage>) => {
+  // The page sends its first query only once it is the tab that runs the app.
+  connection ??= openWasmDatabase();
   try {
-    sendMessage({ type: 'result', result: runWasmQuery(connection, sql, parameters) });
+    sendReply({ type: 'result', result: runWasmQuery(await connection, sql, parameters) });
   } catch (error) {
-    sendMessage({ type: 'error', message: String(error) });
+    sendReply({ type: 'error', message: String(error) });
   }
-}
-
-openWasmDatabase().then(
-  (connection) => {
-    self.onmessage = (event: MessageEvent<QueryMessage>) => answerQuery(connection, event.data);
-    sendMessage({ type: 'opened' });
-  },
-  (error: unknown) => sendMessage({ type: 'error', message: String(error) }),
-);
+};

@@ -5,9 +5,5 @@ export interface QueryMessage {
   parameters: readonly SqlValue[];
 }
 
-/** The worker answers queries in order. Before them, it reports the outcome of opening the database. */
-export type WorkerMessage =
-  | { type: 'blocked' }
-  | { type: 'opened' }
-  | { type: 'result'; result: SqlResult }
-  | { type: 'error'; message: string };
+/** The worker answers queries in order. */
+export type ReplyMessage = { type: 'result'; result: SqlResult } | { type: 'error'; message: string };

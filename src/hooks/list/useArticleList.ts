@@ -1,10 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { View } from '@/domain/scope';
-import { getSourceKey } from '@/domain/sourceKey';
-import type { ListTarget } from '@/services/openList';
-import { clearSuspendedList, findSuspendedList } from '@/services/restoration';
-import { createArticleListStore, type ArticleListStore } from '@/stores/articleListStore';
-import { getViewPreferences, saveViewPreferences, type ViewPreferences } from '@/stores/viewPreferencesStore';
+import type { ListTarget } from '@/services/listRoutes';
+import { clearPreloadedList, createListSession, findPreloadedList, getViewKey } from '@/services/listSession';
+import type { ArticleListStore } from '@/stores/articleListStore';
+import { saveViewPreferences, type ViewPreferences } from '@/stores/viewPreferencesStore';
 import { useRuntime } from '../useRuntime';
 
 export interface ArticleListModel {
@@ -18,32 +17,21 @@ export interface ArticleListModel {
 }
 
 /** Opens the list for `target`. To show another target, remount the caller. */
-export function useArticleList({ source, query = '', filter }: ListTarget): ArticleListModel {
+export function useArticleList(target: ListTarget): ArticleListModel {
   const runtime = useRuntime();
-  const viewKey = query === '' ? getSourceKey(source) : `${getSourceKey(source)}?${query}`;
-
-  const [{ list, suspended, initialView }] = useState(() => {
-    const suspended = findSuspendedList(source);
-    const view: View = suspended?.scope ?? {
-      source,
-      query,
-      ...getViewPreferences(viewKey),
-      ...(filter && { filter }),
-    };
-    return { list: createArticleListStore(runtime), suspended, initialView: view };
-  });
+  const [{ list, initialView, loadFirstPage }] = useState(
+    () => findPreloadedList(target) ?? createListSession(runtime, target),
+  );
   const [view, setView] = useState(initialView);
 
-  const openView = useCallback(
-    (nextView: View) => void list.getState().openView(nextView).catch(runtime.reportError),
-    [list, runtime],
-  );
-
   useEffect(() => {
-    if (!suspended) return openView(initialView);
-    clearSuspendedList();
-    list.getState().resumeScope(suspended.scope, suspended.position).catch(runtime.reportError);
-  }, [initialView, list, openView, runtime, suspended]);
+    clearPreloadedList();
+    loadFirstPage().catch(runtime.reportError);
+  }, [loadFirstPage, runtime]);
+
+  function openView(nextView: View): void {
+    list.getState().openView(nextView).catch(runtime.reportError);
+  }
 
   function changeView(changes: Partial<View>): void {
     openView({ ...view, ...changes });
@@ -53,11 +41,11 @@ export function useArticleList({ source, query = '', filter }: ListTarget): Arti
   return {
     list,
     view,
-    setQuery: (nextQuery) => changeView({ query: nextQuery }),
+    setQuery: (query) => changeView({ query }),
     setPreferences(changes) {
-      saveViewPreferences(viewKey, changes);
+      saveViewPreferences(getViewKey(target), changes);
       changeView(changes);
     },
-    reopenList: useCallback(() => openView(view), [openView, view]),
+    reopenList: () => openView(view),
   };
 }

@@ -5,10 +5,10 @@ import { i18n } from '@/locales';
 import { announceMessage } from '@/services/announce';
 import { showErrorToast } from '@/services/errorToast';
 import { goBack } from '@/services/navigation';
-import { openList } from '@/services/openList';
 import { useAdjacentSources } from '../useAdjacentSources';
 import { useBulkMark, useUndoBulkMark } from '../useBulkMark';
 import { useCommands } from '../useCommands';
+import { useOpenList } from '../useOpenList';
 import type { ListViewport } from './listViewport';
 import type { RunArticleAction } from './useArticleActions';
 import type { ArticleListModel } from './useArticleList';
@@ -26,6 +26,7 @@ export function useListCommands({ model, viewport, isInTab, runAction }: ListCom
   const adjacentSources = useAdjacentSources(view.source);
   const markRead = useBulkMark();
   const undoMark = useUndoBulkMark();
+  const openList = useOpenList();
 
   function findCursorIndex(): number {
     const { articles, cursor } = list.getState();

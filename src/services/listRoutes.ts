@@ -14,9 +14,9 @@ export interface ListTarget {
   isSearching?: boolean;
 }
 
-export function openList(
+export function navigateToList(
   { source, query, filter, isSearching }: ListTarget,
-  method: 'push' | 'replace' = 'push',
+  method: 'push' | 'replace',
 ): void {
   router[method]({
     pathname: LIST_PATH,
