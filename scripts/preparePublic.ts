@@ -13,9 +13,10 @@ const sqliteDirectory = path.join(publicDirectory, 'sqlite');
 // Metro cannot bundle SQLite's WebAssembly loader, which finds sqlite3.wasm through import.meta.url.
 rmSync(sqliteDirectory, { recursive: true, force: true });
 buildSync({
-  entryPoints: [path.join(repositoryDirectory, 'src/db/drivers/sqliteWorker.ts')],
-  outfile: path.join(sqliteDirectory, 'worker.js'),
+  entryPoints: { worker: path.join(repositoryDirectory, 'src/db/drivers/sqliteWorker.ts') },
+  outdir: sqliteDirectory,
   bundle: true,
+  splitting: true,
   minify: true,
   format: 'esm',
 });

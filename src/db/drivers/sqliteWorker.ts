@@ -1,18 +1,36 @@
 // The browser's database worker. `scripts/preparePublic.ts` bundles it to `public/sqlite/worker.js`.
-import initializeSqlite from '@sqlite.org/sqlite-wasm';
-
+import { loadSqlite } from './loadSqlite';
 import { runWasmQuery, type WasmConnection } from './wasmQuery';
-import { acquireWebLock } from './webLock';
-import type { QueryMessage, ReplyMessage } from './workerMessages';
+import type { QueryMessage, WorkerMessage } from './workerMessages';
 
 /** TypeScript's DOM library omits this method, which exists only in workers. */
 type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<{ close(): void }> };
 
-/** A worker can outlive its page, so it holds a lock of its own. */
-const WORKER_LOCK_NAME = 'riffle-database';
+const LOCK_NAME = 'riffle-database';
+/** A reload releases the previous page's lock well within this time. */
+const BLOCKED_NOTICE_DELAY_MS = 1000;
 const POOL_DIRECTORY = 'riffle-database';
 const FILE_PROBE_ATTEMPTS = 100;
 const FILE_PROBE_DELAY_MS = 50;
+
+function sendMessage(message: WorkerMessage): void {
+  self.postMessage(message);
+}
+
+/** The storage backend allows one connection, so the lock is held until the worker ends. */
+async function acquireDatabaseLock(): Promise<void> {
+  const noticeTimer = setTimeout(() => sendMessage({ type: 'blocked' }), BLOCKED_NOTICE_DELAY_MS);
+  await new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request(LOCK_NAME, () => {
+        resolve();
+        return new Promise<never>(() => {});
+      })
+      .catch(reject);
+  });
+  clearTimeout(noticeTimer);
+  sendMessage({ type: 'lockAcquired' });
+}
 
 /** Rejects if another worker holds any file under `directory`. */
 async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
@@ -25,7 +43,7 @@ async function probeFiles(directory: FileSystemDirectoryHandle): Promise<void> {
 }
 
 /**
- * A closing worker can release its lock before its files, and SQLite deletes the pool's directory when it
+ * A closing page can release its lock before its files, and SQLite deletes the pool's directory when it
  * fails to open one of them. So the pool is installed only once every file is free.
  */
 async function waitForPoolFiles(): Promise<void> {
@@ -41,13 +59,8 @@ async function waitForPoolFiles(): Promise<void> {
   }
 }
 
-const initialization = initializeSqlite();
-
-async function openWasmDatabase(): Promise<WasmConnection> {
-  const [sqlite] = await Promise.all([
-    initialization,
-    acquireWebLock(WORKER_LOCK_NAME).then(waitForPoolFiles),
-  ]);
+async function openWasmDatabase(lock: Promise<void>): Promise<WasmConnection> {
+  const [sqlite] = await Promise.all([loadSqlite(), lock.then(waitForPoolFiles)]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY });
   const database = new pool.OpfsSAHPoolDb('/riffle.db');
   // This build has no shared memory, so write-ahead logging needs exclusive locking.
@@ -55,18 +68,15 @@ async function openWasmDatabase(): Promise<WasmConnection> {
   return { sqlite, database };
 }
 
-function sendReply(reply: ReplyMessage): void {
-  self.postMessage(reply);
-}
-
-let connection: Promise<WasmConnection> | undefined;
+const lock = acquireDatabaseLock();
+// The page sends no query without the lock, so this failure goes to its `onerror`.
+lock.catch(reportError);
+const connection = openWasmDatabase(lock);
 
 self.onmessage = async ({ data: { sql, parameters } }: MessageEvent<QueryMessage>) => {
-  // The page sends its first query only once it is the tab that runs the app.
-  connection ??= openWasmDatabase();
   try {
-    sendReply({ type: 'result', result: runWasmQuery(await connection, sql, parameters) });
+    sendMessage({ type: 'result', result: runWasmQuery(await connection, sql, parameters) });
   } catch (error) {
-    sendReply({ type: 'error', message: String(error) });
+    sendMessage({ type: 'error', message: String(error) });
   }
 };

@@ -5,5 +5,9 @@ export interface QueryMessage {
   parameters: readonly SqlValue[];
 }
 
-/** The worker answers queries in order. */
-export type ReplyMessage = { type: 'result'; result: SqlResult } | { type: 'error'; message: string };
+/** The worker answers queries in order. Before them, it reports the state of the lock. */
+export type WorkerMessage =
+  | { type: 'blocked' }
+  | { type: 'lockAcquired' }
+  | { type: 'result'; result: SqlResult }
+  | { type: 'error'; message: string };
