@@ -7,9 +7,13 @@ export const CommandLayerContext = createContext<string | null>(null);
 
 /**
  * Binds keyboard commands while the calling screen is focused and no sheet covers the caller.
- * `handlers` needs no memoisation, and an `undefined` handler leaves its command unbound.
+ * `handlers` needs no memoisation, and an `undefined` handler leaves its command unbound. Handlers that are costly
+ * to build can be given as a function, which is called on a key press.
  */
-export function useCommands(handlers: CommandHandlers, { isFallback = false } = {}): void {
+export function useCommands(
+  handlers: CommandHandlers | (() => CommandHandlers),
+  { isFallback = false } = {},
+): void {
   const isFocused = useIsFocused();
   const layerId = useContext(CommandLayerContext);
   const handlersRef = useRef(handlers);
@@ -20,6 +24,8 @@ export function useCommands(handlers: CommandHandlers, { isFallback = false } = 
 
   useLayoutEffect(() => {
     if (!isFocused) return;
-    return addCommandBinding({ layerId, isFallback, getHandlers: () => handlersRef.current });
+    const getHandlers = (): CommandHandlers =>
+      typeof handlersRef.current === 'function' ? handlersRef.current() : handlersRef.current;
+    return addCommandBinding({ layerId, isFallback, getHandlers });
   }, [isFocused, layerId, isFallback]);
 }

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import { listArticles } from '@/db/articleLists';
+import type { Database } from '@/db/schema';
 import { countUnindexedArticles } from '@/db/searchIndex';
+import { runInTransaction } from '@/db/sqlHelpers';
 import type { ArticleState, ArticleSummary } from '@/domain/articles';
 import { indexById } from '@/domain/collections';
 import { isListedBefore } from '@/domain/listView';
@@ -56,35 +58,37 @@ function mergeState(article: ArticleSummary, state: ArticleState = article): Art
   return isUnchanged ? article : { ...article, ...state };
 }
 
-export function createArticleListStore(library: Library): ArticleListStore {
-  const { db } = library;
+type FirstPage = Pick<ListContent, 'scope' | 'articles' | 'hasMore' | 'isPartialSearch' | 'initialIndex'>;
+
+/** Reads the rows from the top of the list to one page past `position`. */
+async function readFirstPage(
+  db: Database,
+  scope: Scope,
+  position: ArticlePosition | null,
+): Promise<FirstPage> {
+  const rowsAbove = position
+    ? await listArticles(db, scope, { position, side: 'above', limit: scope.maxArticleId })
+    : [];
+  const [page, unindexedCount] = await Promise.all([
+    listArticles(db, scope, { position: rowsAbove.at(-1), limit: PAGE_SIZE.first }),
+    scope.query === '' ? 0 : countUnindexedArticles(db),
+  ]);
+  const articles = [...rowsAbove, ...page];
+  return {
+    scope,
+    articles,
+    hasMore: page.length === PAGE_SIZE.first,
+    isPartialSearch: unindexedCount > 0,
+    initialIndex: Math.max(Math.min(rowsAbove.length, articles.length - 1), 0),
+  };
+}
+
+export function createArticleListStore({ db, getTime }: Library): ArticleListStore {
   let latestGeneration = 0;
 
   return createStore<ArticleListState>((set, get) => {
-    async function loadScope(
-      scope: Scope,
-      generation: number,
-      position: ArticlePosition | null,
-    ): Promise<void> {
-      if (generation !== latestGeneration) return;
-      const rowsAbove = position
-        ? await listArticles(db, scope, { position, side: 'above', limit: scope.maxArticleId })
-        : [];
-      const [page, unindexedCount] = await Promise.all([
-        listArticles(db, scope, { position: rowsAbove.at(-1), limit: PAGE_SIZE.first }),
-        scope.query === '' ? 0 : countUnindexedArticles(db),
-      ]);
-      if (generation !== latestGeneration) return;
-      const articles = [...rowsAbove, ...page];
-      set({
-        scope,
-        generation,
-        articles,
-        hasMore: page.length === PAGE_SIZE.first,
-        isPartialSearch: unindexedCount > 0,
-        initialIndex: Math.max(Math.min(rowsAbove.length, articles.length - 1), 0),
-        cursor: null,
-      });
+    function showFirstPage(firstPage: FirstPage, generation: number): void {
+      if (generation === latestGeneration) set({ ...firstPage, generation, cursor: null });
     }
 
     return {
@@ -99,10 +103,18 @@ export function createArticleListStore(library: Library): ArticleListStore {
 
       async openView(view) {
         const generation = ++latestGeneration;
-        await loadScope(await openViewScope(library, view), generation, null);
+        // The transaction keeps other screens' queries from running between the scope and its rows.
+        await runInTransaction(db, async (tx) => {
+          const scope = await openViewScope({ db: tx, getTime }, view);
+          if (generation === latestGeneration)
+            showFirstPage(await readFirstPage(tx, scope, null), generation);
+        });
       },
 
-      resumeScope: (scope, position) => loadScope(scope, ++latestGeneration, position),
+      async resumeScope(scope, position) {
+        const generation = ++latestGeneration;
+        showFirstPage(await readFirstPage(db, scope, position), generation);
+      },
 
       async loadNextPage(limit = PAGE_SIZE.next) {
         const { scope, articles, hasMore } = get();

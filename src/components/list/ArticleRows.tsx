@@ -21,6 +21,8 @@ import { ArticleRow } from './ArticleRow';
 const PRELOAD_DISTANCE = 3;
 /** FlashList's default on phones. Its browser default is twice this, and a search redraws every one of those rows. */
 const DRAW_DISTANCE = 250;
+/** FlashList lays out each batch before it draws the next. This many fill a phone's screen. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: SIZE.tabBarClearance };
 
 interface ArticleRowsProps {
@@ -86,6 +88,7 @@ export function ArticleRows({
       data={articles}
       renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       keyExtractor={getRowKey}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       ListHeaderComponent={header}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, type ColorName } from '@/theme';
+import { internStyle } from '@/theme/internStyle';
 import {
   DEFAULT_TEXT_SIZE,
   getFontStyle,
@@ -37,14 +38,14 @@ export function Text({
     <NativeText
       {...props}
       style={[
-        {
+        internStyle({
           ...getFontStyle(isReading ? fontId : 'inter', weight ?? metrics.weight),
           color: colors[color],
           fontSize: Math.round(metrics.fontSize * scale),
           lineHeight: Math.round(metrics.lineHeight * scale),
           letterSpacing: metrics.letterSpacing,
           textAlign: align,
-        },
+        }),
         style,
       ]}
     />

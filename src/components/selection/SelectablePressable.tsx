@@ -18,8 +18,8 @@ export interface SelectablePressableProps extends Omit<PressableProps, 'children
   children: ReactNode;
 }
 
-function SelectionCommands({ commands }: { commands: CommandHandlers }): null {
-  useCommands(commands);
+function SelectionCommands({ getCommands }: { getCommands(): CommandHandlers }): null {
+  useCommands(getCommands);
   return null;
 }
 
@@ -65,7 +65,7 @@ export function SelectablePressable({
     >
       {children}
       {origin === 'keys' && <SelectionRing label={props.label} radius={radius} />}
-      {origin !== 'none' && <SelectionCommands commands={{ open: onPress, ...getCommands?.() }} />}
+      {origin !== 'none' && <SelectionCommands getCommands={() => ({ open: onPress, ...getCommands?.() })} />}
     </Pressable>
   );
 }
