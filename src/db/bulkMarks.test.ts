@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { createSyncedDevice } from '../../test/library/fixtures';
-import { listBulkMarks, listMarkOptions, undoBulkMark } from './bulkMarks';
+import { listBulkMarks, undoBulkMark } from './bulkMarks';
+import { listMarkOptions } from './markSelections';
 import { setFeedsMustRead } from './mustRead';
 
 describe('mark all', () => {

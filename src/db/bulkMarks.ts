@@ -1,13 +1,12 @@
-import type { RawBuilder } from 'kysely';
-
-import { getCutoffTime, MARK_AGES, type MarkSelection, type Scope } from '@/domain/scope';
+import type { MarkSelection, Scope } from '@/domain/scope';
 import { DAY_MS } from '@/domain/time';
 
 import { countArticlesWhere } from './articleCounts';
+import { allocateRevision } from './counters';
 import { sql } from './kysely';
 import { markArticlesWhere, type MarkResult } from './marks';
-import type { Database, Json } from './schema';
-import { buildNotReturnedCondition, buildPositionCondition, buildScopeCondition } from './scopes';
+import { buildSelectionCondition, splitScopeByMustRead } from './markSelections';
+import type { Database } from './schema';
 import { parseJson, runInTransaction, toJson, toSqlList } from './sqlHelpers';
 
 const HISTORY_LENGTH = 20;
@@ -19,18 +18,15 @@ export interface BulkMarkRequest {
   keepsMustReadUnread: boolean;
   /** Names the scope in the history. */
   scopeTitle: string;
+  /** The rows that an open list has loaded. */
+  loadedArticleIds?: readonly number[];
 }
 
 export interface BulkMarkResult extends MarkResult {
   /** The Must Read articles in the selection: left unread if `keepsMustReadUnread`, otherwise marked. */
   mustReadCount: number;
-}
-
-export interface MarkOption {
-  selection: MarkSelection;
-  /** Includes `mustReadCount`. */
-  articleCount: number;
-  mustReadCount: number;
+  /** Those of `loadedArticleIds` that the mark covers. */
+  markedLoadedIds: number[];
 }
 
 export interface BulkMark extends MarkResult {
@@ -40,88 +36,84 @@ export interface BulkMark extends MarkResult {
   isUndone: boolean;
 }
 
-function buildRangeCondition(scope: Scope, selection: MarkSelection): RawBuilder<boolean> {
-  switch (selection.kind) {
-    case 'all':
-      return sql`true`;
-    case 'olderThan':
-      return sql`publishedAt < ${getCutoffTime(selection.age, selection.now)}`;
-    case 'above':
-    case 'below':
-      return buildPositionCondition(selection.kind, selection.position, scope.order);
+async function trimHistory(tx: Database): Promise<void> {
+  const newest = tx
+    .selectFrom('bulkMarks')
+    .select('revision')
+    .orderBy('revision', 'desc')
+    .limit(HISTORY_LENGTH);
+  await tx.deleteFrom('bulkMarks').where('revision', 'not in', newest).execute();
+}
+
+/** Stores the mark as one row, and touches no article. */
+async function recordBulkMark(tx: Database, request: BulkMarkRequest, now: number): Promise<BulkMarkResult> {
+  const { selection, scopeTitle, loadedArticleIds = [] } = request;
+  const { mustRead, others } = await splitScopeByMustRead(tx, request.scope);
+  const scope = request.keepsMustReadUnread ? others : request.scope;
+  const condition = buildSelectionCondition(scope, selection);
+  const [revision, articleCount, mustReadCount, markedLoaded] = await Promise.all([
+    allocateRevision(tx),
+    countArticlesWhere(tx, condition),
+    countArticlesWhere(tx, buildSelectionCondition(mustRead, selection)),
+    sql<{ id: number }>`
+      select id from articles not indexed where id in ${toSqlList(loadedArticleIds)} and ${condition}
+    `.execute(tx),
+  ]);
+  if (articleCount > 0) {
+    await tx
+      .insertInto('bulkMarks')
+      .values({
+        revision,
+        articleCount,
+        createdAt: now,
+        scopeTitle,
+        selection: toJson(selection),
+        unappliedScope: toJson(scope),
+      })
+      .execute();
+    await trimHistory(tx);
+  }
+  return { revision, articleCount, mustReadCount, markedLoadedIds: markedLoaded.rows.map(({ id }) => id) };
+}
+
+/** Writes each recorded bulk mark to its articles and to the queue. At launch, this completes an interrupted one. */
+export async function applyRecordedBulkMarks(db: Database): Promise<void> {
+  const marks = await db
+    .selectFrom('bulkMarks')
+    .select(['revision', 'createdAt', 'selection', 'unappliedScope'])
+    .orderBy('revision')
+    .execute();
+  for (const { revision, createdAt, selection, unappliedScope } of marks) {
+    if (unappliedScope === null) continue;
+    // After a failed attempt, later actions may have changed some of the articles. Those actions win.
+    const condition = sql<boolean>`readRevision < ${revision}
+      and ${buildSelectionCondition(parseJson(unappliedScope), parseJson(selection))}`;
+    await runInTransaction(db, async (tx) => {
+      await markArticlesWhere(tx, condition, 'read', createdAt, revision);
+      await tx
+        .updateTable('bulkMarks')
+        .set({ unappliedScope: null })
+        .where('revision', '=', revision)
+        .execute();
+    });
   }
 }
 
-function buildSelectionCondition(scope: Scope, selection: MarkSelection): RawBuilder<boolean> {
-  const isListed =
-    scope.filter === 'starred' ? sql`(isStarred = 1 or starRevision > ${scope.revision})` : sql`true`;
-  return sql`isRead = 0 and ${buildScopeCondition(scope)} and ${buildNotReturnedCondition(scope)}
-    and ${isListed} and ${buildRangeCondition(scope, selection)}`;
-}
-
-async function splitScopeByMustRead(db: Database, scope: Scope): Promise<{ mustRead: Scope; others: Scope }> {
-  const feeds = await db
-    .selectFrom('feeds')
-    .select('id')
-    .where('isMustRead', '=', 1)
-    .where('id', 'in', toSqlList(scope.feedIds))
-    .execute();
-  const mustReadIds = new Set(feeds.map((feed) => feed.id));
-  return {
-    mustRead: { ...scope, feedIds: [...mustReadIds] },
-    others: { ...scope, feedIds: scope.feedIds.filter((id) => !mustReadIds.has(id)) },
-  };
-}
-
-/** Counts every selection in one pass over the scope. */
-async function countSelections(db: Database, scope: Scope, selections: MarkSelection[]): Promise<number[]> {
-  const aggregates = selections.map(
-    (selection) => sql`count(*) filter (where ${buildRangeCondition(scope, selection)})`,
-  );
-  const { counts } = await db
-    .selectFrom('articles')
-    .select(sql<Json<number[]>>`json_array(${sql.join(aggregates)})`.as('counts'))
-    .where(buildSelectionCondition(scope, { kind: 'all' }))
-    .executeTakeFirstOrThrow();
-  return parseJson(counts);
-}
-
-/** Returns the choices of the "Mark read" sheet, each with the number of articles that it would mark. */
-export async function listMarkOptions(db: Database, scope: Scope, now: number): Promise<MarkOption[]> {
-  const { mustRead } = await splitScopeByMustRead(db, scope);
-  const selections: MarkSelection[] = [
-    { kind: 'all' },
-    ...MARK_AGES.map((age) => ({ kind: 'olderThan' as const, age, now })),
-  ];
-  const articleCounts = await countSelections(db, scope, selections);
-  const mustReadCounts = await countSelections(db, mustRead, selections);
-  return selections.map((selection, index) => ({
-    selection,
-    articleCount: articleCounts[index] ?? 0,
-    mustReadCount: mustReadCounts[index] ?? 0,
-  }));
-}
-
-export function markScopeRead(db: Database, request: BulkMarkRequest, now: number): Promise<BulkMarkResult> {
-  const { scope, selection, scopeTitle } = request;
-  return runInTransaction(db, async (tx) => {
-    const { mustRead, others } = await splitScopeByMustRead(tx, scope);
-    const mustReadCount = await countArticlesWhere(tx, buildSelectionCondition(mustRead, selection));
-    const condition = buildSelectionCondition(request.keepsMustReadUnread ? others : scope, selection);
-    const result = await markArticlesWhere(tx, condition, 'read', now);
-    if (result.articleCount > 0) {
-      await tx
-        .insertInto('bulkMarks')
-        .values({ ...result, createdAt: now, scopeTitle, selection: toJson(selection) })
-        .execute();
-      const newest = tx
-        .selectFrom('bulkMarks')
-        .select('revision')
-        .orderBy('revision', 'desc')
-        .limit(HISTORY_LENGTH);
-      await tx.deleteFrom('bulkMarks').where('revision', 'not in', newest).execute();
-    }
-    return { ...result, mustReadCount };
+/**
+ * Marks in two transactions, with no other caller's statement between them. The first makes the mark durable and
+ * is quick at any size, so `onRecorded` can show the result while the second writes the articles.
+ */
+export function markScopeRead(
+  db: Database,
+  request: BulkMarkRequest,
+  now: number,
+  onRecorded?: (result: BulkMarkResult) => void,
+): Promise<BulkMarkResult> {
+  return db.connection().execute(async (connection) => {
+    const result = await runInTransaction(connection, (tx) => recordBulkMark(tx, request, now));
+    onRecorded?.(result);
+    await applyRecordedBulkMarks(connection);
+    return result;
   });
 }
 
@@ -132,6 +124,7 @@ export function undoBulkMark(
   now: number,
 ): Promise<number> {
   return runInTransaction(db, async (tx) => {
+    await applyRecordedBulkMarks(tx);
     const isSelected = isMustReadOnly ? sql`feedId in (select id from feeds where isMustRead)` : sql`true`;
     const result = await markArticlesWhere(
       tx,
@@ -154,7 +147,7 @@ export function undoBulkMark(
 export async function listBulkMarks(db: Database): Promise<BulkMark[]> {
   const rows = await db
     .selectFrom('bulkMarks')
-    .selectAll()
+    .select(['revision', 'articleCount', 'createdAt', 'scopeTitle', 'selection', 'isUndone'])
     .where('articleCount', '>', 0)
     .orderBy('revision', 'desc')
     .execute();

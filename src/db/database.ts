@@ -1,3 +1,4 @@
+import { applyRecordedBulkMarks } from './bulkMarks';
 import { createDialect } from './dialect';
 import type { SqlDriver } from './driver';
 import { Kysely, sql } from './kysely';
@@ -19,6 +20,10 @@ async function prepareConnection(driver: SqlDriver): Promise<void> {
     ...PRAGMAS.map((pragma) => driver.query(`pragma ${pragma}`, [])),
     migrateDatabase(driver),
   ]);
+  // A full disk must not keep the library from opening. The mark stays recorded for the next attempt.
+  await applyRecordedBulkMarks(new Kysely<Tables>({ dialect: createDialect(driver) })).catch(
+    (error: unknown) => console.error('Applying a recorded bulk mark failed.', error),
+  );
 }
 
 /** Returns at once, so that screens can mount meanwhile. Queries on `db` wait for `preparation`, and fail with it. */

@@ -15,7 +15,7 @@ function createLock(): AcquireLock {
     });
 }
 
-/** One caller's use of the shared connection. A transaction holds the lock, so no other statement joins it. */
+/** One caller's use of the shared connection. From its first transaction on it holds the lock, so no other statement joins. */
 class SharedConnection implements DatabaseConnection {
   private releaseTransactionLock: (() => void) | null = null;
 
@@ -38,7 +38,7 @@ class SharedConnection implements DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
-    this.releaseTransactionLock = await this.acquireLock();
+    this.releaseTransactionLock ??= await this.acquireLock();
     await this.driver.query('begin', []);
   }
 

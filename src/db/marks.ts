@@ -50,6 +50,7 @@ export function markArticlesWhere(
   condition: Expression<SqlBool>,
   kind: MarkKind,
   now: number,
+  allocatedRevision?: number,
 ): Promise<MarkResult> {
   const columns = MARK_COLUMNS[MARKS[kind].field];
   // Literals, because SQLite uses a partial index only when it can see the value.
@@ -57,7 +58,7 @@ export function markArticlesWhere(
   const oppositeValue = sql.lit(toFlag(!MARKS[kind].value));
 
   return runInTransaction(db, async (tx) => {
-    const revision = await allocateRevision(tx);
+    const revision = allocatedRevision ?? (await allocateRevision(tx));
     const changeId = await insertMarkChanges(tx, kind, now);
     const needsSend = sql`(${changeId} is not null
       and (${columns.state} = ${MARK_STATE.sent} or ${columns.confirmed} != ${value}))`;

@@ -3,7 +3,7 @@ import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 import type { AccountService, AccountStatus } from '@/domain/accounts';
 import type { Failure } from '@/domain/failures';
 import type { KindCounts } from '@/domain/queueSummary';
-import type { MarkSelection, Source } from '@/domain/scope';
+import type { MarkSelection, Scope, Source } from '@/domain/scope';
 import type { FeedState, FolderState, ViewMode } from '@/domain/tree';
 
 export type Flag = 0 | 1;
@@ -150,6 +150,8 @@ interface BulkMarksTable {
   selection: Json<MarkSelection>;
   articleCount: number;
   isUndone: Generated<Flag>;
+  /** Set from the commit of the mark until it has been written to its articles. */
+  unappliedScope: Json<Scope> | null;
 }
 
 export interface Tables {

@@ -10,6 +10,7 @@ import type { MarkSelection, Scope, Source } from '@/domain/scope';
 import { showErrorToast } from '@/services/errorToast';
 import { playHaptic } from '@/services/haptics';
 import { openUnreadScope } from '@/services/scopes';
+import type { ArticleListStore } from '@/stores/articleListStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { showToast, type ToastOptions } from '@/stores/toastStore';
 import { useLibraryMutation } from './useLibraryMutation';
@@ -41,18 +42,21 @@ export function useUndoBulkMark(): (request?: UndoRequest) => void {
 
 type MarkRequest = BulkMarkRequest & { details: SourceDetails };
 
-/** Returns a function that marks part of a scope read, and reports the result in a toast with Undo. */
-export function useBulkMark(): (scope: Scope, selection: MarkSelection) => void {
+/** Returns a function that marks part of a scope read, and shows the result in `list` and in a toast with Undo. */
+export function useBulkMark(list?: ArticleListStore): (scope: Scope, selection: MarkSelection) => void {
   const { t } = useTranslation(['marking', 'common']);
   const getSourceDetails = useSourceLookup();
   const undoMark = useUndoBulkMark();
 
   const { mutate } = useLibraryMutation({
     topics: ['articles', 'queue'],
-    write: ({ db, getTime }, request: MarkRequest) => markScopeRead(db, request, getTime()),
-    onSuccess(result, request) {
-      playHaptic('success');
-      showToast(buildToast(result, request));
+    write({ db, getTime }, request: MarkRequest) {
+      const loadedArticleIds = list?.getState().articles.map(({ id }) => id);
+      return markScopeRead(db, { ...request, loadedArticleIds }, getTime(), (result) => {
+        list?.getState().showAsRead(result.markedLoadedIds);
+        playHaptic('success');
+        showToast(buildToast(result, request));
+      });
     },
   });
 

@@ -1,5 +1,6 @@
 import { useId } from 'react';
-import { listBulkMarks, listMarkOptions, type BulkMark, type MarkOption } from '@/db/bulkMarks';
+import { listBulkMarks, type BulkMark } from '@/db/bulkMarks';
+import { listMarkOptions, type MarkOption } from '@/db/markSelections';
 import type { Scope, Source } from '@/domain/scope';
 import { openUnreadScope } from '@/services/scopes';
 import { useLibraryQuery } from './useLibraryQuery';

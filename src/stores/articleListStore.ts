@@ -45,6 +45,7 @@ interface ArticleListState extends ListContent {
   loadThrough(position: ArticlePosition): Promise<void>;
   /** Updates the rows in `articleIds`. One that has no entry in `states` was deleted. */
   applyStates(articleIds: readonly number[], states: readonly ArticleState[]): void;
+  showAsRead(articleIds: readonly number[]): void;
 }
 
 export type ArticleListStore = StoreApi<ArticleListState>;
@@ -141,6 +142,14 @@ export function createArticleListStore({ db, getTime }: Library): ArticleListSto
           .filter(({ id }) => !deletedIds.has(id))
           .map((article) => mergeState(article, stateById.get(article.id)));
         if (previous.some((article, index) => article !== articles[index])) set({ articles });
+      },
+
+      showAsRead(articleIds) {
+        const readIds = new Set(articleIds);
+        const articles = get().articles.map((article) =>
+          readIds.has(article.id) ? { ...article, isRead: true } : article,
+        );
+        set({ articles });
       },
     };
   });

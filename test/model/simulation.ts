@@ -8,6 +8,7 @@ import { ISSUE_ATTEMPT_COUNT } from '@/domain/queueRules';
 import { HOUR_MS } from '@/domain/time';
 import type { RecordedRequest } from '../backend/standInBackend';
 import type { StandInService } from '../backend/standInService';
+import { createCrashingDriver, rollBackOpenTransaction } from '../library/crashingDriver';
 import { TestDevice } from '../library/testDevice';
 import { applyEditElsewhere, applyEditHere, getTargetKeys } from './edits';
 import { isMarkKey, Oracle } from './oracle';
@@ -21,19 +22,6 @@ import {
   type ModelEdit,
   type Step,
 } from './steps';
-
-/** Fails every statement from the given one on, as when the process is killed. */
-function createCrashingDriver(driver: SqlDriver) {
-  const crashingDriver = {
-    remainingStatementCount: Infinity,
-    async query(...parameters: Parameters<SqlDriver['query']>) {
-      crashingDriver.remainingStatementCount -= 1;
-      if (crashingDriver.remainingStatementCount < 0) throw new Error('The process was killed.');
-      return driver.query(...parameters);
-    },
-  };
-  return crashingDriver;
-}
 
 /** Drives the real engine and SQLite against a stateful service, and reports each event to the oracle. */
 export class Simulation {
@@ -194,9 +182,7 @@ export class Simulation {
     await device.launch(crashingDriver);
     crashingDriver.remainingStatementCount = statementIndex;
     await Promise.allSettled([device.sync()]);
-    // SQLite rolls an open transaction back when its process ends. The savepoint ensures that one is open.
-    await device.driver.query('savepoint crash', []);
-    await device.driver.query('rollback', []);
+    await rollBackOpenTransaction(device.driver);
     device.reportedErrors.length = 0;
     await device.launch();
   }

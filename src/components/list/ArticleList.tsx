@@ -142,6 +142,7 @@ export function ArticleList({ variant = 'tab', header, emptyState, ...target }: 
         <MarkReadSheet
           source={target.source}
           scope={scope}
+          list={list}
           visible={openSheet === 'markRead'}
           onClose={closeSheet}
         />

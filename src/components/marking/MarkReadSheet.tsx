@@ -5,6 +5,7 @@ import { useBulkMark } from '@/hooks/useBulkMark';
 import { useMarkOptions, type MarkTarget } from '@/hooks/useMarkOptions';
 import { formatScopeTitle, useSourceDetails, type SourceDetails } from '@/hooks/useSourceDetails';
 import { formatNumber } from '@/locales/format';
+import type { ArticleListStore } from '@/stores/articleListStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { RowGroup } from '../primitives/RowGroup';
 import { ActionRow, SwitchRow } from '../primitives/Rows';
@@ -16,13 +17,14 @@ const OPTION_IDS = ['all', ...MARK_AGES] as const;
 interface MarkChoicesProps {
   target: MarkTarget;
   details: SourceDetails;
+  list: ArticleListStore | undefined;
   onClose(): void;
 }
 
-function MarkChoices({ target, details, onClose }: MarkChoicesProps): ReactNode {
+function MarkChoices({ target, details, list, onClose }: MarkChoicesProps): ReactNode {
   const { t } = useTranslation('marking');
   const choices = useMarkOptions(target);
-  const markRead = useBulkMark();
+  const markRead = useBulkMark(list);
   const closeThenRun = useCloseThenRun(onClose);
   const isSwitchOn = useSettingsStore((state) => state.keepMustReadUnread);
   const protectedCount = details.protectsMustRead ? (choices?.options[0]?.mustReadCount ?? 0) : 0;
@@ -63,11 +65,13 @@ function MarkChoices({ target, details, onClose }: MarkChoicesProps): ReactNode 
 }
 
 interface MarkReadSheetProps extends MarkTarget {
+  /** The open list that `scope` belongs to. */
+  list?: ArticleListStore;
   visible: boolean;
   onClose(): void;
 }
 
-export function MarkReadSheet({ visible, onClose, ...target }: MarkReadSheetProps): ReactNode {
+export function MarkReadSheet({ list, visible, onClose, ...target }: MarkReadSheetProps): ReactNode {
   const { t } = useTranslation('marking');
   const details = useSourceDetails(target.source);
   return (
@@ -78,7 +82,7 @@ export function MarkReadSheet({ visible, onClose, ...target }: MarkReadSheetProp
       subtitle={formatScopeTitle(details.title, target.scope?.query ?? target.query)}
       testID="mark-read-sheet"
     >
-      <MarkChoices target={target} details={details} onClose={onClose} />
+      <MarkChoices target={target} details={details} list={list} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,9 +1,14 @@
 import type { SqlDriver } from '../driver';
 import { INITIAL_SCHEMA } from './001-initial';
 import { UNVERIFIED_UNREAD_MARKS } from './002-unverified-unread-marks';
+import { BULK_MARK_JOURNAL } from './003-bulk-mark-journal';
 
 /** `pragma user_version` holds how many of these have run. A released migration never changes. */
-const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA, UNVERIFIED_UNREAD_MARKS];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  INITIAL_SCHEMA,
+  UNVERIFIED_UNREAD_MARKS,
+  BULK_MARK_JOURNAL,
+];
 
 export async function migrateDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<void> {
   const { rows } = await driver.query('pragma user_version', []);

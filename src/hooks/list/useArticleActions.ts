@@ -27,7 +27,7 @@ export interface ArticleActions {
 export function useArticleActions(list: ArticleListStore, isReadLater: boolean): ArticleActions {
   const [sheet, setSheet] = useState<ArticleActions['sheet']>(null);
   const markArticles = useMarkArticles();
-  const markRead = useBulkMark();
+  const markRead = useBulkMark(list);
   const setMustRead = useSetMustRead();
 
   function markArticle(articleId: number, kind: MarkKind): void {

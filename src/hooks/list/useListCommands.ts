@@ -24,7 +24,7 @@ interface ListCommandOptions {
 export function useListCommands({ model, viewport, isInTab, runAction }: ListCommandOptions): void {
   const { list, view, setPreferences } = model;
   const adjacentSources = useAdjacentSources(view.source);
-  const markRead = useBulkMark();
+  const markRead = useBulkMark(list);
   const undoMark = useUndoBulkMark();
   const openList = useOpenList();
 
