@@ -1,12 +1,13 @@
-import { expect, test } from 'vitest';
+import { MAX_NEXT_FEEDS } from '@riffle/contract';
+import { describe, expect, test } from 'vitest';
 import { buildPage, FEED_XML, serveRedirect, serveResponse } from './support/documents.ts';
-import { shareTestServer } from './support/testServer.ts';
+import { shareTestServer, startServerForTest } from './support/testServer.ts';
 
 const LAST_MODIFIED = 'Fri, 01 Jan 2027 00:00:00 GMT';
 const shared = shareTestServer();
 
-async function relayFeed(url: string, validators = {}) {
-  const reply = await shared.device.post('/relay', { url, etag: null, lastModified: null, ...validators });
+async function relayFeed(url: string, fields = {}) {
+  const reply = await shared.device.post('/relay', { url, etag: null, lastModified: null, ...fields });
   return { ...reply, metadata: JSON.parse(decodeURIComponent(reply.headers.get('riffle-relay') ?? 'null')) };
 }
 
@@ -25,6 +26,7 @@ test("the metadata holds the feed server's headers", async () => {
     'last-modified': LAST_MODIFIED,
   });
   expect((await relayFeed(site.url)).metadata).toEqual({
+    unchangedCount: 0,
     status: 200,
     finalUrl: `${site.url}/`,
     isPermanentRedirect: false,
@@ -87,4 +89,42 @@ test.each([
 test('an ETag too long to send back is dropped', async () => {
   const site = await serveResponse(FEED_XML, { etag: 'x'.repeat(2000) });
   expect((await relayFeed(site.url)).metadata.etag).toBeNull();
+});
+
+describe('with nextFeeds', () => {
+  test('the response is that of the first changed feed', async () => {
+    const unchanged = await serveResponse('', {}, 304);
+    const changed = await serveResponse(FEED_XML);
+    const reply = await relayFeed(unchanged.url, {
+      nextFeeds: [{ url: unchanged.url }, { url: changed.url }],
+    });
+    expect(reply.metadata).toMatchObject({ unchangedCount: 2, status: 200 });
+    expect(reply.body.toString()).toBe(FEED_XML);
+  });
+
+  test.each([200, 429])('no feed is requested after status %i', async (status) => {
+    const site = await serveResponse(FEED_XML, {}, status);
+    await relayFeed(site.url, { nextFeeds: [{ url: site.url }] });
+    expect(site.requests).toHaveLength(1);
+  });
+
+  test("a later feed's failure is not reported as an earlier feed's", async () => {
+    const unchanged = await serveResponse('', {}, 304);
+    const page = await serveResponse(buildPage());
+    const reply = await relayFeed(unchanged.url, { nextFeeds: [{ url: page.url }] });
+    expect(reply.metadata).toMatchObject({ unchangedCount: 0, status: 304 });
+  });
+
+  test('each feed counts against the rate limit', async () => {
+    const { device } = await startServerForTest({ rateLimits: { relay: 2 } });
+    const site = await serveResponse('', {}, 304);
+    await device.post('/relay', { url: site.url, nextFeeds: Array(5).fill({ url: site.url }) });
+    expect(site.requests).toHaveLength(2);
+  });
+
+  test('too many feeds are refused', async () => {
+    const site = await serveResponse('', {}, 304);
+    const nextFeeds = Array(MAX_NEXT_FEEDS + 1).fill({ url: site.url });
+    expect((await relayFeed(site.url, { nextFeeds })).status).toBe(400);
+  });
 });

@@ -40,6 +40,8 @@ export interface BackendApi extends SessionApi, SyncApi, ContentApi, MailApi {}
 /** Reaches feeds and sites: directly on a phone, through the backend in a browser. */
 export interface FeedClient {
   fetchFeed: (request: Wire.RelayRequest) => Promise<FeedResponse>;
+  /** How many `nextFeeds` `fetchFeed` can use. */
+  maxNextFeeds: number;
   /** Returns at least one feed, or rejects. */
   findFeeds: (typedUrl: string) => Promise<Wire.DiscoveredFeed[]>;
 }

@@ -1,4 +1,4 @@
-import type { RelayRequest } from '@riffle/contract';
+import type { FeedRequest } from '@riffle/contract';
 import { discoverFeeds } from '@riffle/feeds/discovery';
 import { MAX_FEED_BYTES } from '@riffle/feeds/limits';
 import { resolveHttpUrl } from '@riffle/feeds/urls';
@@ -64,7 +64,7 @@ function splitCredentials(url: string): { url: string; headers: Record<string, s
 
 async function fetchWithRedirects(
   fetch: Fetch,
-  request: RelayRequest,
+  request: FeedRequest,
   signal: AbortSignal,
 ): Promise<FeedResponse> {
   const headers: Record<string, string> = { Accept: ACCEPTED_TYPES, 'User-Agent': 'Riffle (feed reader)' };
@@ -84,6 +84,7 @@ async function fetchWithRedirects(
       REDIRECT_STATUSES.includes(response.status) && resolveHttpUrl(response.headers.get('location'), url);
     if (!location) {
       return {
+        unchangedCount: 0,
         status: response.status,
         finalUrl: url,
         isPermanentRedirect:
@@ -112,7 +113,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 /** Fetches feeds and pages from the device itself, with limits on time and size. */
 export function createDirectFeedClient(fetch: Fetch, timeoutMs = TIMEOUT_MS): FeedClient {
-  async function fetchFeed(request: RelayRequest): Promise<FeedResponse> {
+  async function fetchFeed(request: FeedRequest): Promise<FeedResponse> {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       return await Promise.race([fetchWithRedirects(fetch, request, signal), rejectOnAbort(signal)]);
@@ -126,6 +127,7 @@ export function createDirectFeedClient(fetch: Fetch, timeoutMs = TIMEOUT_MS): Fe
 
   return {
     fetchFeed,
+    maxNextFeeds: 0,
     findFeeds: (typedUrl) =>
       discoverFeeds(typedUrl, async (url) => {
         const response = await fetchFeed({ url, etag: null, lastModified: null });

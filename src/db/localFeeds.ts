@@ -1,6 +1,9 @@
 import type { Selectable } from 'kysely';
 
+import { indexById } from '@/domain/collections';
+
 import type { Database, Tables } from './schema';
+import { toSqlList } from './sqlHelpers';
 
 const COLUMNS = [
   'id',
@@ -27,13 +30,16 @@ export function listLocalFeeds(db: Database, accountId: number): Promise<LocalFe
     .execute();
 }
 
-/** Returns `undefined` if the feed is no longer subscribed. */
-export function findLocalFeed(db: Database, id: number): Promise<LocalFeed | undefined> {
-  return db
+/** Returns the feeds in the order of `feedIds`, without those that are no longer subscribed. */
+export async function findLocalFeeds(db: Database, feedIds: readonly number[]): Promise<LocalFeed[]> {
+  const feeds = await db
     .selectFrom('feeds')
     .select(COLUMNS)
-    .where((eb) => eb.and({ id, isPresent: 1 }))
-    .executeTakeFirst();
+    .where('id', 'in', toSqlList(feedIds))
+    .where('isPresent', '=', 1)
+    .execute();
+  const feedById = indexById(feeds);
+  return feedIds.flatMap((id) => feedById.get(id) ?? []);
 }
 
 export function listFeedArticleKeys(

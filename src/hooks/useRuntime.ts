@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
-import type { BackendApi, FeedClient } from '@/api/backendApi';
+import type { BackendApi } from '@/api/backendApi';
 import type { SyncEngine } from '@/sync/engine';
 import type { SyncEnvironment } from '@/sync/environment';
 
-export interface Runtime extends SyncEnvironment, FeedClient {
+export interface Runtime extends SyncEnvironment {
   api: BackendApi;
   engine: SyncEngine;
 }

@@ -1,6 +1,6 @@
-import type { RelayRequest, ServiceDefinition } from '@riffle/contract';
+import type { ServiceDefinition } from '@riffle/contract';
 
-import type { FeedClient, FeedResponse, SessionApi, SyncApi } from '@/api/backendApi';
+import type { FeedClient, SessionApi, SyncApi } from '@/api/backendApi';
 import type { TokenStore } from '@/api/tokenStore';
 import type { Database } from '@/db/schema';
 import type { Account } from '@/domain/accounts';
@@ -9,13 +9,10 @@ import type { Account } from '@/domain/accounts';
 export type Topic = 'accounts' | 'tree' | 'articles' | 'queue' | 'search';
 
 /** Everything that sync needs from the device, handed in so that it also runs under Node. */
-export interface SyncEnvironment {
+export interface SyncEnvironment extends FeedClient {
   db: Database;
   api: SyncApi & Pick<SessionApi, 'signOut'>;
   tokens: TokenStore;
-  /** Fetches a Local account's feed: directly on a phone, through the relay in a browser. */
-  fetchFeed: (request: RelayRequest) => Promise<FeedResponse>;
-  findFeeds: FeedClient['findFeeds'];
   hashBytes: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
   isOnline: () => boolean;
   getTime: () => number;

@@ -1,5 +1,5 @@
 export * from './errors.ts';
 export * from './idDigest.ts';
-export type * from './routes.ts';
+export * from './routes.ts';
 export * from './services.ts';
 export * from './sync.ts';

@@ -78,11 +78,18 @@ export interface ExtractResponse {
   html: string;
 }
 
-/** `POST /relay`: fetches a feed for the browser build. The URL is in the body, which proxies do not log. */
-export interface RelayRequest {
+export interface FeedRequest {
   url: string;
   etag: string | null;
   lastModified: string | null;
+}
+
+export const MAX_NEXT_FEEDS = 63;
+
+/** `POST /relay`: fetches a feed for the browser build. The URL is in the body, which proxies do not log. */
+export interface RelayRequest extends FeedRequest {
+  /** The relay may go on to these, in order, for as long as each answer is a 304. */
+  nextFeeds?: FeedRequest[];
 }
 
 /**
@@ -90,6 +97,8 @@ export interface RelayRequest {
  * This value is in its `Riffle-Relay` header, as URI-encoded JSON.
  */
 export interface RelayMetadata {
+  /** The number of requested feeds that answered 304 before the one that the other fields describe. */
+  unchangedCount: number;
   /** The feed server's HTTP status. */
   status: number;
   finalUrl: string;

@@ -1,16 +1,17 @@
 import { array, number, object, string, type ObjectSchema } from 'yup';
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from './errors.ts';
-import type {
-  DeviceResponse,
-  DiscoveredFeed,
-  DiscoverResponse,
-  ExtractResponse,
-  HealthResponse,
-  MailSendRequest,
-  MediaRequest,
-  MediaResponse,
-  RelayRequest,
-  SmtpSettings,
+import {
+  MAX_NEXT_FEEDS,
+  type DeviceResponse,
+  type DiscoveredFeed,
+  type DiscoverResponse,
+  type ExtractResponse,
+  type HealthResponse,
+  type MailSendRequest,
+  type MediaRequest,
+  type MediaResponse,
+  type RelayRequest,
+  type SmtpSettings,
 } from './routes.ts';
 import type { SessionRequest } from './sync.ts';
 
@@ -47,10 +48,10 @@ export const tokenRefSchema: ObjectSchema<SessionRequest> = object({
   tokenRef: string().required().max(200),
 });
 
-export const relayRequestSchema: ObjectSchema<RelayRequest> = object({
-  url: httpUrl,
-  etag: headerValue,
-  lastModified: headerValue,
+const feedRequestSchema = object({ url: httpUrl, etag: headerValue, lastModified: headerValue });
+
+export const relayRequestSchema: ObjectSchema<RelayRequest> = feedRequestSchema.shape({
+  nextFeeds: array(feedRequestSchema.required()).max(MAX_NEXT_FEEDS),
 });
 
 // An unusable URL gets an id that fails to load, so that one bad image does not fail its batch.

@@ -1,9 +1,10 @@
+import type { FeedRequest } from '@riffle/contract';
 import { parseFeed } from '@riffle/feeds/feed';
 import { getUrlKey } from '@riffle/feeds/urls';
 
 import type { FeedResponse } from '@/api/backendApi';
 import { updateFeeds } from '@/db/feeds';
-import { findLocalFeed, type LocalFeed } from '@/db/localFeeds';
+import { findLocalFeeds, type LocalFeed } from '@/db/localFeeds';
 import { parseJson, toJson } from '@/db/sqlHelpers';
 import { createStatusFailure, FailureError } from '@/domain/failures';
 import { SECOND_MS } from '@/domain/time';
@@ -14,10 +15,6 @@ import { storeFeedItems } from './storeFeedItems';
 const DEFAULT_RETRY_AFTER_SECONDS = 5 * 60;
 const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
 
-export interface ChangedFeed extends FeedResponse {
-  bodyHash: string;
-}
-
 function getRetryAfterSeconds({ status, retryAfter }: FeedResponse, now: number): number | undefined {
   if (retryAfter === null) return status === 429 ? DEFAULT_RETRY_AFTER_SECONDS : undefined;
   // An HTTP date has the format of `toUTCString`, which every engine must parse.
@@ -27,29 +24,26 @@ function getRetryAfterSeconds({ status, retryAfter }: FeedResponse, now: number)
     : Math.min(Math.ceil(seconds), MAX_RETRY_AFTER_SECONDS);
 }
 
-/** Fetches a feed conditionally. Returns `null` if the server reports it unchanged. */
-export async function fetchFeedIfChanged(run: SyncRun, feed: LocalFeed): Promise<ChangedFeed | null> {
-  const response = await run.fetchFeed({
-    url: feed.feedUrl,
-    etag: feed.etag,
-    lastModified: feed.lastModified,
+/** Builds the conditional request for `feed`. */
+export function toFeedRequest({ feedUrl, etag, lastModified }: LocalFeed): FeedRequest {
+  return { url: feedUrl, etag, lastModified };
+}
+
+export function assertFeedFetched(response: FeedResponse, now: number): void {
+  if (response.status === 200) return;
+  throw new FailureError({
+    ...createStatusFailure(response.status),
+    retryAfterSeconds: getRetryAfterSeconds(response, now),
   });
-  if (response.status === 304) return null;
-  if (response.status !== 200) {
-    throw new FailureError({
-      ...createStatusFailure(response.status),
-      retryAfterSeconds: getRetryAfterSeconds(response, run.getTime()),
-    });
-  }
-  return { ...response, bodyHash: await run.hashBytes(response.bytes) };
 }
 
 /** Parses and stores a fetched feed. Its validators are written last, so an interrupted store is repeated. */
-export async function storeFetchedFeed(run: SyncRun, feedId: number, response: ChangedFeed): Promise<void> {
+export async function storeFetchedFeed(run: SyncRun, feedId: number, response: FeedResponse): Promise<void> {
+  const bodyHash = await run.hashBytes(response.bytes);
   // The reader may have unsubscribed, or subscribed again, during the request.
-  const feed = await findLocalFeed(run.db, feedId);
+  const [feed] = await findLocalFeeds(run.db, [feedId]);
   if (!feed) return;
-  const { etag, lastModified, bodyHash, finalUrl } = response;
+  const { etag, lastModified, finalUrl } = response;
   let isSameFeed = bodyHash === feed.bodyHash;
   let metadata = {};
   if (bodyHash !== feed.bodyHash) {
