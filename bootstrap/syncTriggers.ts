@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
-import { addTopicListener, scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
+import { scheduleLibraryRefresh } from '@/hooks/libraryRefresh';
 import type { Runtime } from '@/hooks/useRuntime';
 import { getAppOptions } from '@/services/appOptions';
 import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
 import { useNetworkStore } from '@/stores/networkStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { sendPendingSignOuts } from '@/sync/accounts';
+import { addLibraryUpdateListener } from './libraryUpdates';
 
 /** Leaves the database to the first screen's queries. */
 const LAUNCH_SYNC_DELAY_MS = 750;
@@ -30,8 +31,7 @@ export function watchSyncTriggers(runtime: Runtime): void {
     if (settings.apiUrl !== previous.apiUrl) void engine.syncAllAccounts('manual');
   });
 
-  // Pulls and membership changes both write to the tree. The listener runs after the screens have reloaded.
-  addTopicListener(['tree'], () => void cacheMustReadThumbnails(runtime));
+  addLibraryUpdateListener(engine, () => void cacheMustReadThumbnails(runtime));
 
   const { push } = getAppOptions();
   push?.onMessage(() => scheduleLibraryRefresh(['accounts', 'articles']));

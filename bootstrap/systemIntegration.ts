@@ -1,6 +1,5 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { addTopicListener } from '@/hooks/libraryRefresh';
 import type { Runtime } from '@/hooks/useRuntime';
 import { runBackgroundSync } from '@/services/backgroundSync';
 import { cacheMustReadThumbnails } from '@/services/thumbnails/mustReadThumbnails';
@@ -8,6 +7,7 @@ import { widgetHost } from '@/services/widget/widgetHost';
 import { createWidgetUpdater } from '@/services/widget/widgetSnapshot';
 import { loadWidgetThumbnail } from '@/services/widget/widgetThumbnail';
 import { refreshNetworkState } from '@/stores/networkStore';
+import { addLibraryUpdateListener } from './libraryUpdates';
 import { getRuntime } from './runtime';
 
 const SYNC_TASK_NAME = 'sync';
@@ -54,11 +54,6 @@ export function startSystemIntegration(runtime: Runtime): void {
   registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES }).catch(reportError);
 
   const requestWidgetUpdate = (): void => void updateWidget(runtime).catch(reportError);
-  engine.addListener('pulled', requestWidgetUpdate);
-  addTopicListener(['accounts', 'tree'], () => {
-    // A pull writes these topics many times, and ends with an update of its own.
-    const isPulling = [...engine.getProgress().values()].some(({ phase }) => phase !== 'sending');
-    if (!isPulling) requestWidgetUpdate();
-  });
+  addLibraryUpdateListener(engine, requestWidgetUpdate);
   setTimeout(requestWidgetUpdate, LAUNCH_UPDATE_DELAY_MS);
 }

@@ -28,7 +28,7 @@ export async function replaceArticleLinks(
 /** Blocking a domain blocks its subdomains too. */
 export function buildUnblockedCondition(blockedDomains: readonly string[]): RawBuilder<boolean> {
   return sql`host not in (
-    select host from (select distinct host from articleLinks), ${toSqlList(blockedDomains)}
+    select host from ${toSqlList(blockedDomains)} cross join (select distinct host from articleLinks)
     where substr('.' || host, -length(value) - 1) = '.' || value
   )`;
 }

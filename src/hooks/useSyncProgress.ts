@@ -17,5 +17,6 @@ export function useSyncProgress(accountId: number): SyncProgress | undefined {
 
 /** Whether any account is fetching articles now. */
 export function useIsPulling(): boolean {
-  return useSelectedProgress((progress) => [...progress.values()].some(({ phase }) => phase !== 'sending'));
+  const { engine } = useRuntime();
+  return useSelectedProgress(() => engine.isPulling());
 }

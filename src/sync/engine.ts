@@ -64,6 +64,11 @@ export class SyncEngine {
     return this.progressByAccountId;
   }
 
+  /** Whether any account is fetching articles now. */
+  isPulling(): boolean {
+    return [...this.progressByAccountId.values()].some(({ phase }) => phase !== 'sending');
+  }
+
   addListener(event: EngineEvent, listener: () => void): () => void {
     this.listeners[event].add(listener);
     return () => this.listeners[event].delete(listener);
