@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DevBackend } from '../dev/server';
 import { subscribeByLink } from './support/accountFlows';
+import { executeSql } from './support/database';
 import { expect, relaunchApp, test } from './support/fixtures';
 import { expectAccessibleInBothSchemes } from './support/readerFlows';
 import { getFeedRow } from './support/sourceFlows';
@@ -27,24 +28,6 @@ async function addRefusedSubscription(page: Page, backend: DevBackend) {
   await subscribeByLink(page, `${backend.sites.feeds[0]!.feedUrl}?key=private-key`);
   await expect(page.getByTestId('tab-settings')).toHaveAccessibleName(/1 sync issue/);
   return user;
-}
-
-/** Quits the app and runs a statement on its database. */
-async function executeSql(page: Page, sql: string) {
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
-  await page.evaluate(
-    (statement) =>
-      new Promise<void>((resolve, reject) => {
-        const worker = new Worker('/sqlite/worker.js', { type: 'module' });
-        worker.onmessage = ({ data }) => {
-          if (data.type === 'opened') worker.postMessage({ sql: statement, parameters: [] });
-          if (data.type === 'result') resolve();
-          if (data.type === 'error') reject(new Error(data.message));
-        };
-      }),
-    sql,
-  );
 }
 
 test.describe('with the app cached for offline use', () => {

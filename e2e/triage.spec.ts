@@ -259,3 +259,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test("a row's age follows the clock", async ({ page, backend }) => {
+  await page.clock.install();
+  await openSeededList(page, backend, [{ title: 'Story', publishedAt: Date.now() - 1.5 * HOUR_MS }]);
+  await expect(getArticleRow(page, 'Story')).toHaveAccessibleName(/1 hour ago/);
+
+  await page.clock.fastForward(2 * HOUR_MS);
+
+  await expect(getArticleRow(page, 'Story')).toHaveAccessibleName(/3 hours ago/);
+});
