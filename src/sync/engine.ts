@@ -43,7 +43,8 @@ export class SyncEngine {
     async () => {
       const { db, getRetentionDays, getTime, notifyChange } = this.environment;
       await pruneLibrary(db, getRetentionDays(), getTime());
-      while (await indexNextBatch(db)) notifyChange(['search']);
+      // Indexing would halve the speed of a pull, whose end resumes it.
+      while (!this.isPulling() && (await indexNextBatch(db))) notifyChange(['search']);
       await checkpointDatabase(db);
     },
     () => undefined,

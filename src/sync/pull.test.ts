@@ -1,6 +1,7 @@
 import type { PullRequest, SetDifference } from '@riffle/contract';
 import { expect, test, vi } from 'vitest';
 import { setFeedsMustRead } from '@/db/mustRead';
+import { countUnindexedArticles } from '@/db/searchIndex';
 import { DAY_MS } from '@/domain/time';
 import type { StandInBackend } from '../../test/backend/standInBackend';
 import { createDevice, createSyncedDevice } from '../../test/library/fixtures';
@@ -237,4 +238,18 @@ test('a read-later item that leaves the unread list is archived or deleted, as o
   expect(
     await device.listArticles({ source: { kind: 'account', id: accountId }, filter: 'all' }),
   ).toMatchObject([{ title: 'A', isRead: true }]);
+});
+
+test('indexing waits while a pull is running', async () => {
+  const { device, backend, service, feed } = await createSyncedDevice();
+  service.addArticles(feed, 2);
+  let unindexedCountAtLastRequest = 0;
+  backend.afterRequest = async () => {
+    await device.runtime.engine.maintainLibrary();
+    unindexedCountAtLastRequest = await countUnindexedArticles(device.db);
+  };
+
+  await device.sync();
+
+  expect([unindexedCountAtLastRequest, await countUnindexedArticles(device.db)]).toEqual([2, 0]);
 });
