@@ -30,5 +30,5 @@ it('asks for smaller pages only while many are in flight', async () => {
   const listArticles = vi.fn<ServiceClient['listArticles']>().mockResolvedValue(EMPTY_PAGE);
   await Promise.all(Array.from({ length: 20 }, () => fetchSecondPage(listArticles)));
   await fetchSecondPage(listArticles);
-  expect(listArticles.mock.calls.slice(-2).map(([, { size }]) => size)).toEqual([100, 1000]);
+  expect(listArticles.mock.calls.slice(-2).map(([, { size }]) => size)).toEqual([100, 500]);
 });

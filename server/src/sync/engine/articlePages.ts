@@ -3,8 +3,8 @@ import { hasErrorCode, hasUpstreamStatus } from '../serviceErrors.ts';
 import type { Cursor } from './cursor.ts';
 
 const READ_HISTORY_MS = 30 * 86_400_000;
-/** Large, because the time that a service takes for a page depends little on its size. */
-const PAGE_SIZE = 1000;
+/** A service's time for a page depends little on its size, but the device parses each page in one blocking task. */
+const PAGE_SIZE = 500;
 /** Small, so that a new account shows its first articles quickly. */
 const FIRST_PAGE_SIZE = 100;
 /** The first page of an incremental sync is usually empty or holds only known articles. */
