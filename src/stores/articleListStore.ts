@@ -105,11 +105,11 @@ export function createArticleListStore({ db, getTime }: Library): ArticleListSto
       async openView(view) {
         const generation = ++latestGeneration;
         // The transaction keeps other screens' queries from running between the scope and its rows.
-        await runInTransaction(db, async (tx) => {
+        const firstPage = await runInTransaction(db, async (tx) => {
           const scope = await openViewScope({ db: tx, getTime }, view);
-          if (generation === latestGeneration)
-            showFirstPage(await readFirstPage(tx, scope, null), generation);
+          return generation === latestGeneration ? readFirstPage(tx, scope, null) : null;
         });
+        if (firstPage) showFirstPage(firstPage, generation);
       },
 
       async resumeScope(scope, position) {

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import type { ArticleSummary } from '@/domain/articles';
@@ -8,6 +8,7 @@ import type { RunArticleAction } from '@/hooks/list/useArticleActions';
 import { useMarkOnScroll } from '@/hooks/list/useMarkOnScroll';
 import { useCurrentMinute } from '@/hooks/useCurrentTime';
 import type { SourceDetails } from '@/hooks/useSourceDetails';
+import { runAfterPaint } from '@/services/afterPaint';
 import { showErrorToast } from '@/services/errorToast';
 import type { ArticleListStore } from '@/stores/articleListStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -53,6 +54,8 @@ export function ArticleRows({
   const now = useCurrentMinute();
   const refreshControl = useRefreshControl(isSyncing, startSync);
   const markPassedRows = useMarkOnScroll(list, details);
+  // The rows beyond the screen wait until those on it have been painted.
+  const [drawDistance, setDrawDistance] = useState(0);
   const { isReadLater } = details;
   const { attachView, startDrag, extendUserScroll } = viewport;
 
@@ -87,7 +90,8 @@ export function ArticleRows({
       testID="article-list"
       data={articles}
       renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      onLoad={() => runAfterPaint(() => setDrawDistance(DRAW_DISTANCE))}
       overrideProps={OVERRIDE_PROPS}
       keyExtractor={getRowKey}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
