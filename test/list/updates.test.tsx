@@ -1,7 +1,8 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toJson } from '@/db/sqlHelpers';
 import { DAY_MS } from '@/domain/time';
+import { announceMessage } from '@/services/announce';
 import { pressKey } from '../ui/render';
 import {
   addToMustRead,
@@ -91,4 +92,16 @@ test('the filter is remembered for its own view only', async () => {
 
   await renderList(device);
   expect(screen.getByRole('radio', { name: 'Starred' })).toBeChecked();
+});
+
+test("a search never announces the whole list's count as its results", async () => {
+  const { device } = await createLibrary(['News otter', 'News heron']);
+  await renderList(device);
+  const announce = jest.mocked(announceMessage).mockClear();
+  fireEvent.press(screen.getByTestId('button-search-list'));
+
+  fireEvent.changeText(screen.getByTestId('search-field'), 'otter');
+  await screen.findByText('1 result');
+
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(['1 result']);
 });

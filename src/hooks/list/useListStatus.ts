@@ -42,13 +42,17 @@ export function useListStatus(
       state.scope?.source.kind === 'mustRead' && state.articles.some((article) => !article.isMustRead),
   );
 
+  // The previous count stands in only where it counts the same kind of thing.
+  const countKind = scope?.query ? 'results' : scope?.filter;
+
   useRowStates(list);
   const { data, isPlaceholderData } = useLibraryQuery<ListStatus | null>({
-    queryKey: ['listStatus', useId(), generation],
+    queryKey: ['listStatus', useId(), generation, countKind],
     topics: scope?.query ? ['articles', 'tree', 'search'] : ['articles', 'tree'],
     gcTime: 0,
     enabled: isFocused && scope !== null,
-    placeholderData: (previous) => previous && { ...previous, newCount: 0 },
+    placeholderData: (previous, previousQuery) =>
+      previous && previousQuery?.queryKey.at(-1) === countKind ? { ...previous, newCount: 0 } : undefined,
     read: async (db) => scope && getListStatus(db, scope, list.getState()),
   });
 
