@@ -87,6 +87,7 @@ describe('premium gates', () => {
 
     for (const title of ['All Articles', 'Hot Links', 'High Frequency', 'Low Frequency']) {
       fireEvent.press(await findControl(title));
+      await waitFor(() => expect(view.getPathname()).not.toBe('/'));
       paths.push(view.getPathname());
       act(() => router.back());
     }
@@ -159,8 +160,9 @@ test('the keyboard selection moves on when its row is marked read and hidden', a
 });
 
 test('no article is counted while another screen covers Sources', async () => {
-  const { device } = await renderSources();
+  const { device, view } = await renderSources();
   fireEvent.press(await findControl('Wire'));
+  await waitFor(() => expect(view.getPathname()).toBe('/list'));
   await device.markByTitle('read', 'Ferry');
   const querySpy = jest.spyOn(device.driver, 'query');
 
