@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { memo, useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/accounts/SyncBanner';
@@ -19,6 +19,7 @@ import { listTreeRows, type TreeRow } from '@/domain/sourceRows';
 import type { AccountBranch } from '@/domain/sourceTree';
 import { useCommands } from '@/hooks/useCommands';
 import { useManualSync } from '@/hooks/useManualSync';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { setSourcesMode, useSourcesLayoutStore } from '@/stores/sourcesLayoutStore';
 import { SPACE } from '@/theme';
 import { getSearchKey, SavedSearches } from './SavedSearches';
@@ -77,8 +78,8 @@ export const SourceList = memo(function SourceList({
   searches,
 }: SourceListProps): ReactNode {
   const layout = useSourcesLayoutStore();
-  // A change of the tree can touch every row, so they render without holding up the header or a touch.
-  const deferredBranches = useDeferredValue(branches);
+  // A change of the tree can touch every row, so they render after the header has been painted.
+  const deferredBranches = useValueAfterPaint(branches);
   const rows = useMemo(
     () => listTreeRows(deferredBranches, counts.byFeedId, layout),
     [deferredBranches, counts.byFeedId, layout],
