@@ -72,6 +72,8 @@ const lock = acquireDatabaseLock();
 // The page sends no query without the lock, so this failure goes to its `onerror`.
 lock.catch(reportError);
 const connection = openWasmDatabase(lock);
+// Each query reports this failure, but it can come before the first.
+connection.catch(() => {});
 
 self.onmessage = async ({ data: { sql, parameters } }: MessageEvent<QueryMessage>) => {
   try {
