@@ -18,6 +18,8 @@ export function getArticleRow(page: Page, title: string) {
 export function listVisibleTitles(page: Page) {
   return getArticleRows(page).evaluateAll((rows) =>
     rows
+      // A row can unmount between Playwright's query and this callback.
+      .filter((row) => row.isConnected)
       .map((row) => ({
         title: row.ariaLabel!.split(', ')[0]!,
         box: row.getBoundingClientRect(),
