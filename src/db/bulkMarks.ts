@@ -1,3 +1,5 @@
+import type { NotNull } from 'kysely';
+
 import type { MarkSelection, Scope } from '@/domain/scope';
 import { DAY_MS } from '@/domain/time';
 
@@ -81,10 +83,11 @@ export async function applyRecordedBulkMarks(db: Database): Promise<void> {
   const marks = await db
     .selectFrom('bulkMarks')
     .select(['revision', 'createdAt', 'selection', 'unappliedScope'])
+    .where('unappliedScope', 'is not', null)
+    .$narrowType<{ unappliedScope: NotNull }>()
     .orderBy('revision')
     .execute();
   for (const { revision, createdAt, selection, unappliedScope } of marks) {
-    if (unappliedScope === null) continue;
     // After a failed attempt, later actions may have changed some of the articles. Those actions win.
     const condition = sql<boolean>`readRevision < ${revision}
       and ${buildSelectionCondition(parseJson(unappliedScope), parseJson(selection))}`;
